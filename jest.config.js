@@ -1,0 +1,31 @@
+/** Packages that publish only JSX, Flow or ES modules. */
+const TRANSFORMED_PACKAGES = [
+  '@react-native[^/]*',
+  '@react-navigation',
+  'expo[^/]*',
+  'lucide-react-native',
+  'react-native[^/]*',
+  'standard-navigation',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    testMatch,
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transform: { '\\.(js|mjs|ts|mts|tsx)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),
+    createProject('android', ['<rootDir>/test/{acceptance,platform}/**/*.test.{ts,tsx}']),
+  ],
+};
