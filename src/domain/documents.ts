@@ -1,4 +1,5 @@
 import type { CalendarDate, Timestamp } from './dates';
+import { RuleError } from './errors';
 import type { Attachment } from './files';
 import type { HazardEntry, HazardStepLink } from './hazards';
 import type { PpeKey } from './ppe';
@@ -102,6 +103,14 @@ export function formatDocumentReference(prefix: string, sequence: number, versio
 /** An issued version has been approved, and its content is immutable. */
 export function isIssued(status: DocumentStatus): boolean {
   return status === 'Approved' || status === 'Superseded';
+}
+
+export function assertStatus({ id, status }: SafetyDocument, allowedStatuses: DocumentStatus[]): void {
+  if (allowedStatuses.includes(status)) return;
+  throw new RuleError(
+    `documentId=${id} has status=${status}; expected ${allowedStatuses.join(' or ')}`,
+    `That is not possible while this document’s status is ${DOCUMENT_STATUS_LABELS[status]}.`,
+  );
 }
 
 export function isLatestVersion({ document, versions }: Pick<DocumentDetails, 'document' | 'versions'>): boolean {

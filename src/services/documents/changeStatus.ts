@@ -1,0 +1,59 @@
+import { getDocumentContent } from '@/database/documentContent';
+import { insertCrewSnapshot } from '@/database/documentCrew';
+import { getDocument, updateDocumentRow } from '@/database/documents';
+import type { Database } from '@/database/schema';
+import { BlockedError, getApprovalBlockers, getSubmissionBlockers, type Finding } from '@/domain/approval';
+import type { CalendarDate } from '@/domain/dates';
+import { assertStatus, type SafetyDocument } from '@/domain/documents';
+
+import { getToday, type ServiceContext } from '../context';
+import { writeDocument } from '../transactions';
+
+function assertNoBlockers(blockers: Finding[]): void {
+  if (blockers.length > 0) throw new BlockedError(blockers);
+}
+
+function markInReview(transaction: Database, { id, authoredOn }: SafetyDocument, today: CalendarDate): Promise<void> {
+  return updateDocumentRow(transaction, id, { status: 'InReview', authoredOn: authoredOn ?? today });
+}
+
+/** Throws `BlockedError` when the Draft is incomplete. */
+export function submitForReview(context: ServiceContext, documentId: string): Promise<void> {
+  return writeDocument(context, documentId, async (transaction) => {
+    const content = await getDocumentContent(transaction, documentId);
+    assertStatus(content.document, ['Draft']);
+    assertNoBlockers(getSubmissionBlockers(content));
+    await markInReview(transaction, content.document, getToday(context));
+  });
+}
+
+export function returnToDraft(context: ServiceContext, documentId: string): Promise<void> {
+  return writeDocument(context, documentId, async (transaction) => {
+    assertStatus(await getDocument(transaction, documentId), ['InReview']);
+    await updateDocumentRow(transaction, documentId, { status: 'Draft' });
+  });
+}
+
+/** Approves a Draft or InReview document and snapshots its crew. Throws `BlockedError` when it is incomplete. */
+export function approveDocument(context: ServiceContext, documentId: string): Promise<void> {
+  return writeDocument(context, documentId, async (transaction) => {
+    const content = await getDocumentContent(transaction, documentId);
+    const { status, reviewedOn, approvedOn, sequence, version } = content.document;
+    const today = getToday(context);
+    assertStatus(content.document, ['Draft', 'InReview']);
+    assertNoBlockers(getApprovalBlockers(content));
+
+    if (status === 'Draft') await markInReview(transaction, content.document, today);
+    await insertCrewSnapshot(transaction, documentId, content);
+    await updateDocumentRow(transaction, documentId, {
+      status: 'Approved',
+      reviewedOn: reviewedOn ?? approvedOn ?? today,
+      approvedOn: approvedOn ?? today,
+    });
+    await transaction
+      .updateTable('documentSeries')
+      .set({ lastIssuedVersion: version })
+      .where('sequence', '=', sequence)
+      .execute();
+  });
+}

@@ -1,0 +1,66 @@
+import { getDocument, updateDocumentRow } from '@/database/documents';
+import type { Database } from '@/database/schema';
+import { getKeys } from '@/domain/collections';
+import { RuleError } from '@/domain/errors';
+import { SIGN_OFF_ROLES, type SignOffFields, type SignOffRole } from '@/domain/signOff';
+import { isBlank } from '@/domain/text';
+
+import { getTimestamp, getToday, type ServiceContext } from '../context';
+import { writeDocument } from '../transactions';
+
+async function deleteSignatureRow(transaction: Database, documentId: string, role: SignOffRole): Promise<void> {
+  await transaction.deleteFrom('signatures').where('documentId', '=', documentId).where('role', '=', role).execute();
+}
+
+/** Allowed until approval. A changed name clears that person's signature. */
+export function updateSignOffFields(
+  context: ServiceContext,
+  documentId: string,
+  changes: Partial<SignOffFields>,
+): Promise<void> {
+  return writeDocument(context, documentId, async (transaction) => {
+    const previous = await getDocument(transaction, documentId);
+    await updateDocumentRow(transaction, documentId, changes);
+    for (const role of getKeys(SIGN_OFF_ROLES)) {
+      const { nameField } = SIGN_OFF_ROLES[role];
+      const name = changes[nameField] ?? previous[nameField];
+      if (name.trim() !== previous[nameField].trim()) await deleteSignatureRow(transaction, documentId, role);
+    }
+  });
+}
+
+/** Stores the signature under the name entered for `role`, and dates the role today unless it has a date. */
+export function signDocument(
+  context: ServiceContext,
+  documentId: string,
+  role: SignOffRole,
+  signaturePath: string,
+): Promise<void> {
+  return writeDocument(context, documentId, async (transaction) => {
+    const { label, nameField, dateField } = SIGN_OFF_ROLES[role];
+    const { version, [nameField]: signerName, [dateField]: date } = await getDocument(transaction, documentId);
+    if (isBlank(signerName)) {
+      throw new RuleError(
+        `Cannot sign with a blank ${nameField}`,
+        `Add the ${label.toLowerCase()}’s name before signing.`,
+      );
+    }
+    await transaction
+      .insertInto('signatures')
+      .orReplace()
+      .values({
+        documentId,
+        role,
+        signerName: signerName.trim(),
+        signaturePath,
+        signedAt: getTimestamp(context),
+        version,
+      })
+      .execute();
+    await updateDocumentRow(transaction, documentId, { [dateField]: date ?? getToday(context) });
+  });
+}
+
+export function removeSignature(context: ServiceContext, documentId: string, role: SignOffRole): Promise<void> {
+  return writeDocument(context, documentId, (transaction) => deleteSignatureRow(transaction, documentId, role));
+}
