@@ -1,0 +1,23 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A `Pressable` with the button role by default, and with pressed and disabled feedback. */
+export function Touchable({ role = 'button', disabled, style, ...pressableProps }: TouchableProps) {
+  const isDimmed = disabled && !pressableProps['aria-busy'];
+  return (
+    <Pressable
+      {...pressableProps}
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});
