@@ -9,9 +9,12 @@ export const ELECTRICITY_HAZARDS: BuiltInHazard[] = [
     synonyms: ['electrocution', 'energized', 'energised', 'LOTO', 'lockout tagout', 'safe isolation'],
     controls: [
       ['eliminate', 'Do the work with the circuit dead.'],
-      ['isolate', 'Lock off and tag the supply, with each worker keeping the key to their own lock.'],
+      ['isolate', 'Lock off and tag the supply, with each worker keeping the only key to their own lock.'],
       ['isolate', 'Shroud any nearby parts that must stay live.'],
-      ['administrative', 'Prove dead at the point of work, checking the tester on a known source before and after.'],
+      [
+        'administrative',
+        'Prove dead at the point of work with a two-pole tester, checked on a known source before and after.',
+      ],
     ],
     ppe: [],
   },
@@ -58,7 +61,7 @@ export const ELECTRICITY_HAZARDS: BuiltInHazard[] = [
       ['administrative', 'Use a dedicated spotter, and carry ladders and poles horizontally.'],
       [
         'administrative',
-        'After a contact, stay in the cab unless it is on fire, keep others away and call the operator.',
+        'After a contact, stay in the cab unless it is on fire, warn others away and call the network operator.',
       ],
     ],
     ppe: [],

@@ -11,7 +11,10 @@ export const EXCAVATION_HAZARDS: BuiltInHazard[] = [
       ['eliminate', 'Use a trenchless method, or do the work from the surface.'],
       ['engineering', 'Shore, bench or batter the sides to a design for the ground before anyone enters.'],
       ['administrative', 'Keep spoil and materials back from the edge by the distance in the design.'],
-      ['administrative', 'Inspect before each shift and after rain or a fall of ground, and record the result.'],
+      [
+        'administrative',
+        'Have a trained person inspect and record before each shift and after rain or a fall of ground.',
+      ],
       ['administrative', 'Stay inside the supported length at all times.'],
     ],
     ppe: [],

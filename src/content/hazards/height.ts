@@ -52,7 +52,7 @@ export const HEIGHT_HAZARDS: BuiltInHazard[] = [
       ['isolate', 'Fit a full-height locked gate at every landing opening.'],
       ['engineering', 'Work from a designed deck that fills the shaft.'],
       ['administrative', 'Issue gate keys under a permit, and allow no work above anyone in the shaft.'],
-      ['ppe', 'Clip on to a rated anchor before opening a gate.'],
+      ['ppe', 'Wear a harness clipped to a rated anchor before opening a gate.'],
     ],
     ppe: ['harness'],
   },

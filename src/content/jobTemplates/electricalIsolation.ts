@@ -14,7 +14,7 @@ export const ELECTRICAL_ISOLATION_TEMPLATE: JobTemplate = {
     },
     {
       description: 'Barrier off the work area and set up temporary lighting and access.',
-      hazardIds: ['electricity.portable-equipment'],
+      hazardIds: ['electricity.portable-equipment', 'accessEquipment.stepladder'],
     },
     {
       description: 'Switch off, lock off and tag each source.',
@@ -26,7 +26,7 @@ export const ELECTRICAL_ISOLATION_TEMPLATE: JobTemplate = {
     },
     {
       description: 'Carry out the repair, scanning surfaces before drilling.',
-      hazardIds: ['electricity.hidden-services', 'electricity.portable-equipment'],
+      hazardIds: ['electricity.hidden-services', 'electricity.portable-equipment', 'asbestosAndLead.asbestos-unknown'],
     },
     { description: 'Complete the dead tests and refit all covers.', hazardIds: ['electricity.live-conductors'] },
     {
@@ -60,5 +60,5 @@ export const ELECTRICAL_ISOLATION_TEMPLATE: JobTemplate = {
     completion: 'Update the circuit schedule and hand over the test certificate.',
   },
   ppe: ['safetyFootwear', 'gloves', 'eyeProtection', 'faceShield', 'coveralls'],
-  highRiskWork: [],
+  highRiskWork: ['electrical'],
 };

@@ -9,7 +9,7 @@ export const TRENCHING_TEMPLATE: JobTemplate = {
   steps: [
     {
       description: 'Fence the work area and set out the machine route and spoil area.',
-      hazardIds: ['excavation.excavation-fall'],
+      hazardIds: ['excavation.excavation-fall', 'plant.plant-pedestrians'],
     },
     {
       description: 'Check utility plans, scan and mark services, and issue the permit to dig.',
@@ -21,7 +21,7 @@ export const TRENCHING_TEMPLATE: JobTemplate = {
     },
     {
       description: 'Excavate in short lengths, installing support from the surface as the dig proceeds.',
-      hazardIds: ['excavation.trench-collapse', 'excavation.plant-at-edge'],
+      hazardIds: ['excavation.trench-collapse', 'excavation.plant-at-edge', 'plant.slewing'],
     },
     {
       description: 'Inspect the supports, pump out water, test the air and secure the ladder before entry.',
@@ -33,9 +33,9 @@ export const TRENCHING_TEMPLATE: JobTemplate = {
     },
     {
       description: 'Clear the trench of people, then backfill and compact in layers as the support is withdrawn.',
-      hazardIds: ['excavation.plant-at-edge'],
+      hazardIds: ['excavation.plant-at-edge', 'vibration.hand-arm', 'noise.noisy-tools'],
     },
-    { description: 'Reinstate the surface and remove the fencing.', hazardIds: [] },
+    { description: 'Reinstate the surface and remove the fencing.', hazardIds: ['plant.plant-pedestrians'] },
   ],
   sections: {
     management: [
@@ -64,6 +64,6 @@ export const TRENCHING_TEMPLATE: JobTemplate = {
     testing: 'Check levels and test the pipe before backfilling.',
     completion: 'Record the line and depth of new and discovered services, and close the permit.',
   },
-  ppe: ['hardHat', 'safetyFootwear', 'hiVis', 'gloves', 'coveralls'],
+  ppe: ['hardHat', 'safetyFootwear', 'hiVis', 'gloves', 'hearingProtection', 'coveralls'],
   highRiskWork: ['trench', 'mobilePlant'],
 };

@@ -1,0 +1,98 @@
+import type { BuiltInHazard } from '../types';
+
+export const ASBESTOS_AND_LEAD_HAZARDS: BuiltInHazard[] = [
+  {
+    id: 'asbestosAndLead.asbestos-unknown',
+    title: 'Hidden asbestos',
+    harm: 'Mesothelioma, lung cancer or asbestosis.',
+    atRisk: ['Operatives', 'Other trades', 'Occupants'],
+    synonyms: ['ACM', 'asbestos register', 'survey', 'AIB', 'lagging', 'older building'],
+    controls: [
+      ['eliminate', 'Have a specialist remove asbestos that the work would disturb, or reroute the work.'],
+      ['isolate', 'Mark known asbestos and keep the work clear of it.'],
+      ['administrative', 'Read a survey that covers the work area before disturbing an older building.'],
+      ['administrative', 'Treat untested material as asbestos until it has been analysed.'],
+      [
+        'administrative',
+        'If suspect material is found or damaged, stop, close the area and report it; do not clean up.',
+      ],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'asbestosAndLead.asbestos-cement',
+    title: 'Asbestos cement',
+    harm: 'Cancer or lung disease from fibres released by breakage.',
+    atRisk: ['Operatives', 'Other trades', 'Public'],
+    synonyms: ['fibro', 'transite', 'AC sheet', 'bonded asbestos', 'non-friable'],
+    controls: [
+      ['isolate', 'Close the area, post signs and lay plastic sheeting below.'],
+      ['engineering', 'Dampen the sheets and remove them whole, without power tools or pressure washers.'],
+      ['administrative', 'Confirm the training, licence and notification that apply locally before starting.'],
+      ['administrative', 'Reach roof sheets from a platform; never stand on them.'],
+      ['administrative', 'Wrap and label the waste, then clean with wet rags and an asbestos-rated vacuum.'],
+      ['ppe', 'Wear a fit-tested, high-efficiency particle respirator and disposable hooded coveralls.'],
+    ],
+    ppe: ['respirator', 'coveralls'],
+  },
+  {
+    id: 'asbestosAndLead.asbestos-coatings',
+    title: 'Asbestos in floors and coatings',
+    harm: 'Cancer or lung disease from sanding or scraping old finishes.',
+    atRisk: ['Operatives', 'Occupants'],
+    synonyms: ['Artex', 'popcorn ceiling', 'vinyl tiles', 'mastic', 'textured coating'],
+    controls: [
+      ['eliminate', 'Leave sound material in place, cover it and record where it is.'],
+      ['isolate', 'Seal the room and its vents.'],
+      ['administrative', 'Have the material tested, and confirm who may remove it under local rules.'],
+      ['administrative', 'Soften and lift it wet with hand tools; never sand, grind or dry scrape.'],
+      ['ppe', 'Wear a fit-tested, high-efficiency particle respirator and disposable hooded coveralls.'],
+    ],
+    ppe: ['respirator', 'coveralls'],
+  },
+  {
+    id: 'asbestosAndLead.asbestos-removal',
+    title: 'Work near asbestos removal',
+    harm: 'Exposure to fibres that escape from an enclosure.',
+    atRisk: ['Other trades', 'Occupants', 'Visitors'],
+    synonyms: ['abatement', 'friable asbestos', 'enclosure', 'clearance'],
+    controls: [
+      ['isolate', 'Keep other trades out of the enclosure, airlocks and waste route.'],
+      ['administrative', 'Have the removal contractor check the enclosure and its extraction every shift.'],
+      ['administrative', 'Re-enter only after an independent clearance certificate has been issued.'],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'asbestosAndLead.lead-paint',
+    title: 'Lead paint',
+    harm: 'Damage to the blood, kidneys and nerves, and to unborn children.',
+    atRisk: ['Operatives', 'Occupants'],
+    synonyms: ['old paint', 'lead dust', 'paint stripping', 'red lead'],
+    controls: [
+      ['eliminate', 'Test old paint, and overcoat sound lead paint instead of stripping it.'],
+      ['substitute', 'Use a paste stripper or wet abrasion in place of burning or dry sanding.'],
+      ['isolate', 'Sheet off the area and keep children and pregnant people away.'],
+      ['administrative', 'Clean with a high-efficiency vacuum, wash before eating and leave work clothes on site.'],
+      ['ppe', 'Wear a fit-tested particle respirator, gloves and disposable coveralls.'],
+    ],
+    ppe: ['respirator', 'gloves', 'coveralls'],
+  },
+  {
+    id: 'asbestosAndLead.leadwork',
+    title: 'Leadwork and lead fume',
+    harm: 'Lead poisoning from fume or contaminated hands.',
+    atRisk: ['Operatives'],
+    synonyms: ['flashing', 'lead welding', 'lead pipe', 'solder'],
+    controls: [
+      ['substitute', 'Use lead-free flashing or preformed pieces.'],
+      ['engineering', 'Weld in the open air or under extraction, and dampen old sheet before lifting it.'],
+      [
+        'administrative',
+        'Scrub hands and nails before eating or smoking, and arrange blood tests for regular lead workers.',
+      ],
+      ['ppe', 'Wear gloves, and a fit-tested particle respirator when welding or stripping lead.'],
+    ],
+    ppe: ['respirator', 'gloves'],
+  },
+];

@@ -1,0 +1,128 @@
+import type { BuiltInHazard } from '../types';
+
+export const ENVIRONMENT_HAZARDS: BuiltInHazard[] = [
+  {
+    id: 'environment.spills',
+    title: 'Fuel and chemical spills',
+    harm: 'Polluted soil, drains or watercourses.',
+    atRisk: ['Operatives', 'Public'],
+    synonyms: ['oil leak', 'bund', 'spill kit', 'secondary containment'],
+    controls: [
+      ['isolate', 'Store and transfer liquids away from drains and watercourses.'],
+      ['engineering', 'Keep containers in a bund and stand static plant on drip trays.'],
+      [
+        'administrative',
+        'Keep a spill kit and drain covers at hand; stop, contain and report a spill, never hose it away.',
+      ],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'environment.runoff',
+    title: 'Silt and concrete washout',
+    harm: 'Blocked drains and harm to aquatic life.',
+    atRisk: ['Public'],
+    synonyms: ['sediment', 'stormwater', 'erosion', 'slurry', 'wash water'],
+    controls: [
+      ['isolate', 'Wash out chutes and tools into a lined container.'],
+      ['engineering', 'Fit silt fences and drain guards, and settle pumped water before it leaves the site.'],
+      ['administrative', 'Discharge only where permission has been given, and check the outfall after rain.'],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'environment.waste',
+    title: 'Waste handling',
+    harm: 'Pollution or injury from mixed or escaping waste.',
+    atRisk: ['Operatives', 'Public'],
+    synonyms: ['skip', 'dumpster', 'hazardous waste', 'disposal', 'litter'],
+    controls: [
+      ['eliminate', 'Order to size and return packaging to the supplier.'],
+      ['isolate', 'Keep hazardous waste apart in closed, labelled containers.'],
+      ['administrative', 'Cover skips, fill them no higher than the rim and never climb in.'],
+      ['administrative', 'Use an authorised carrier and keep the record of each load.'],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'environment.nuisance',
+    title: 'Nuisance to neighbours',
+    harm: 'Disturbance from noise, dust or light beyond the site.',
+    atRisk: ['Public', 'Occupants'],
+    synonyms: ['neighbors', 'complaints', 'working hours', 'dust drift'],
+    controls: [
+      ['isolate', 'Site generators and cutting areas away from homes, behind screens.'],
+      ['engineering', 'Damp down roads, cover stockpiles and aim lights into the site.'],
+      ['administrative', 'Keep to the permitted hours and give neighbours notice and a contact number.'],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'environment.wildlife',
+    title: 'Wildlife and habitats',
+    harm: 'Harm to protected animals, nests or plants.',
+    atRisk: ['Operatives'],
+    synonyms: ['ecology', 'nesting birds', 'bats', 'protected species'],
+    controls: [
+      ['eliminate', 'Schedule clearance outside the nesting and breeding seasons.'],
+      ['isolate', 'Fence off the habitats that an ecological survey identifies.'],
+      [
+        'administrative',
+        'Check trees, roofs and trenches each morning; stop and get advice if an animal or nest is found.',
+      ],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'environment.tree-roots',
+    title: 'Damage to retained trees',
+    harm: 'A tree that dies or falls after its roots are cut.',
+    atRisk: ['Operatives', 'Public'],
+    synonyms: ['root protection', 'TPZ', 'RPA', 'arborist'],
+    controls: [
+      ['isolate', 'Fence off the root zone and keep plant, spoil and fuel outside it.'],
+      ['engineering', 'Use ground protection mats and air or hand digging where entry is agreed.'],
+      ['administrative', "Get an arborist's approval before cutting any structural root."],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'environment.invasive',
+    title: 'Invasive species',
+    harm: 'Spread of weeds, pests or disease to other land.',
+    atRisk: ['Operatives'],
+    synonyms: ['knotweed', 'biosecurity', 'noxious weeds', 'fire ants'],
+    controls: [
+      ['isolate', 'Mark and fence affected ground and keep its soil separate.'],
+      ['administrative', 'Clean boots, tools and tracks before they leave the area.'],
+      ['administrative', 'Move affected soil or plants only to a facility that is authorised to take them.'],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'environment.mud-on-road',
+    title: 'Mud on the road',
+    harm: 'Skidding vehicles and falls outside the site.',
+    atRisk: ['Public', 'Drivers'],
+    synonyms: ['track-out', 'wheel wash', 'road sweeper'],
+    controls: [
+      ['engineering', 'Surface the site exit with stone and provide a wheel wash.'],
+      ['administrative', 'Check tyres and cover loads before vehicles leave.'],
+      ['administrative', 'Inspect the road through the day and have any mud swept at once.'],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'environment.heritage',
+    title: 'Heritage finds',
+    harm: 'Loss of archaeological or cultural remains.',
+    atRisk: ['Operatives'],
+    synonyms: ['archaeology', 'artefacts', 'human remains', 'cultural heritage'],
+    controls: [
+      ['isolate', 'Fence off known features before plant arrives.'],
+      ['administrative', 'Check heritage records and consents before breaking ground.'],
+      ['administrative', 'Stop and leave any find in place; report human remains to the police.'],
+    ],
+    ppe: [],
+  },
+];

@@ -1,0 +1,85 @@
+import type { BuiltInHazard } from '../types';
+
+export const EVENTS_HAZARDS: BuiltInHazard[] = [
+  {
+    id: 'events.crowds',
+    title: 'Crowd crushing',
+    harm: 'Suffocation or trampling in a dense crowd.',
+    atRisk: ['Public', 'Operatives'],
+    synonyms: ['overcrowding', 'crowd surge', 'queues', 'capacity', 'stewards'],
+    controls: [
+      ['engineering', 'Size entrances, exits and barriers for the peak crowd and separate opposing flows.'],
+      ['administrative', 'Count people in and out, and stop entry at the capacity set for each area.'],
+      ['administrative', 'Post trained spotters and name one person who can stop the show.'],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'events.temporary-structures',
+    title: 'Marquees and stages',
+    harm: 'Crushing when a temporary structure lifts or collapses.',
+    atRisk: ['Operatives', 'Public'],
+    synonyms: ['tent', 'gazebo', 'grandstand', 'temporary demountable structure'],
+    controls: [
+      ['isolate', 'Keep the public and other crews out during build and dismantling.'],
+      ['engineering', "Anchor or ballast every point to the supplier's design."],
+      ['administrative', 'Get a signed completion check before use and hang nothing that the design omits.'],
+      ['administrative', 'Measure wind on site and evacuate at the speed in the wind plan.'],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'events.overhead-rigging',
+    title: 'Overhead lighting and truss',
+    harm: 'Fatal injury from falling suspended equipment.',
+    atRisk: ['Operatives', 'Public'],
+    synonyms: ['stage rigging', 'speakers', 'chain hoist', 'flown equipment'],
+    controls: [
+      ['isolate', 'Clear the floor below while riggers work or truss moves.'],
+      ['engineering', 'Hang only from approved points and fit a rated safety bond to each fixture.'],
+      ['administrative', 'Check total loads against the rigging plan and have a second rigger inspect before lifting.'],
+      ['ppe', 'Wear a hard hat during overhead work.'],
+    ],
+    ppe: ['hardHat'],
+  },
+  {
+    id: 'events.pyrotechnics',
+    title: 'Fireworks and special effects',
+    harm: 'Burns, fire or blast injury.',
+    atRisk: ['Operatives', 'Public'],
+    synonyms: ['pyro', 'flame effects', 'firework display'],
+    controls: [
+      ['substitute', 'Use lighting or other flame-free effects.'],
+      ['isolate', 'Fence the firing and fallout areas, allowing for the wind.'],
+      ['administrative', 'Have a qualified operator keep the firing key and a clear view of every effect.'],
+      ['administrative', 'Search for misfires and embers before reopening the area.'],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'events.inflatables',
+    title: 'Inflatables',
+    harm: 'Fatal falls when an inflatable blows away or deflates.',
+    atRisk: ['Public'],
+    synonyms: ['bouncy castle', 'bounce house', 'jumping castle'],
+    controls: [
+      ['engineering', 'Secure every anchor point with the stakes or ballast that the maker specifies.'],
+      ['administrative', "Measure the wind and clear and deflate the unit before it reaches the maker's limit."],
+      ['administrative', 'Supervise constantly, limit numbers and separate users by size.'],
+    ],
+    ppe: [],
+  },
+  {
+    id: 'events.hostile-vehicle',
+    title: 'Vehicles in crowds',
+    harm: 'Death or injury when a vehicle enters a public area.',
+    atRisk: ['Public', 'Operatives'],
+    synonyms: ['vehicle curfew', 'hostile vehicle', 'event traffic', 'buggies'],
+    controls: [
+      ['eliminate', 'Ban vehicle movements from before the gates open until the public has left.'],
+      ['isolate', 'Close approach roads with rated barriers, keeping a staffed emergency lane.'],
+      ['administrative', 'Escort any essential vehicle at walking pace with a marshal in front.'],
+    ],
+    ppe: [],
+  },
+];
