@@ -13,8 +13,9 @@ function assertNoBlockers(blockers: Finding[]): void {
   if (blockers.length > 0) throw new BlockedError(blockers);
 }
 
-function markInReview(transaction: Database, { id, authoredOn }: SafetyDocument, today: CalendarDate): Promise<void> {
-  return updateDocumentRow(transaction, id, { status: 'InReview', authoredOn: authoredOn ?? today });
+function markInReview(transaction: Database, draft: SafetyDocument, today: CalendarDate): Promise<void> {
+  const authoredOn = draft.authoredOn ?? draft.reviewedOn ?? draft.approvedOn ?? today;
+  return updateDocumentRow(transaction, draft.id, { status: 'InReview', authoredOn });
 }
 
 /** Throws `BlockedError` when the Draft is incomplete. */

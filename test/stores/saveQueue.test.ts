@@ -1,0 +1,62 @@
+import { RuleError } from '@/domain/errors';
+import { createSaveQueue } from '@/stores/saveQueue';
+
+function arrangeQueue() {
+  const onError = jest.fn();
+  const queue = createSaveQueue(onError);
+  const savedValues = [];
+  const enqueueValue = (key, value, beforeSave = async () => undefined) =>
+    queue.enqueue(key, { value, save: () => beforeSave().then(() => void savedValues.push(value)) });
+  return { queue, savedValues, enqueueValue, onError };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('saves only the last value within 500 ms of the last keystroke', async () => {
+  const { savedValues, enqueueValue } = arrangeQueue();
+  enqueueValue('title', 'R');
+  enqueueValue('title', 'Ro');
+  await jest.advanceTimersByTimeAsync(500);
+  expect(savedValues).toEqual(['Ro']);
+});
+
+test('saves fields in the order of their edits', async () => {
+  const { queue, savedValues, enqueueValue } = arrangeQueue();
+  enqueueValue('title', 'first');
+  enqueueValue('client', 'second');
+  await queue.flush();
+  expect(savedValues).toEqual(['first', 'second']);
+});
+
+test('saves a value that arrives while the same field is being saved', async () => {
+  const { queue, savedValues, enqueueValue } = arrangeQueue();
+  enqueueValue('title', 'Roof', async () => enqueueValue('title', 'Roof repair'));
+  await queue.flush();
+  expect(savedValues).toEqual(['Roof', 'Roof repair']);
+});
+
+test('runs a save once for two concurrent flushes', async () => {
+  const { queue, savedValues, enqueueValue } = arrangeQueue();
+  enqueueValue('title', 'Roof');
+  await Promise.all([queue.flush(), queue.flush()]);
+  expect(savedValues).toEqual(['Roof']);
+});
+
+test('retries a failed save on the next flush', async () => {
+  const { queue, savedValues, enqueueValue } = arrangeQueue();
+  enqueueValue('title', 'Roof', jest.fn().mockRejectedValueOnce(new Error('Disk full')).mockResolvedValue());
+  await expect(queue.flush()).rejects.toThrow('Disk full');
+  await queue.flush();
+  expect(savedValues).toEqual(['Roof']);
+});
+
+test('reports a save that a rule refuses and continues with the next', async () => {
+  const { queue, savedValues, enqueueValue, onError } = arrangeQueue();
+  const error = new RuleError('Locked', 'Locked');
+  enqueueValue('title', 'refused', () => Promise.reject(error));
+  enqueueValue('client', 'saved');
+  await queue.flush();
+  expect(onError).toHaveBeenCalledWith(error);
+  expect(savedValues).toEqual(['saved']);
+});
