@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { getKeys } from './collections';
+import type { StoredFile } from './files';
+import { EVIDENCE_KIND_LABELS } from './workforce';
+
+const MAX_LINE_LENGTH = 120;
+
+const lineSchema = z.string().trim().max(MAX_LINE_LENGTH, `Use ${MAX_LINE_LENGTH} characters or fewer.`);
+
+/** Returns the first number in `phone` as a `tel:` URL, or null when it has too few digits to dial. */
+export function getPhoneUrl(phone: string): string | null {
+  // In "+44 (0)20 7946 0000", the bracketed trunk prefix is not dialled.
+  const [number = ''] = phone.replace(/(\+\d+\s*)\(0\)/, '$1').match(/\+?\d[\d\s().\-–]*/) ?? [];
+  const dialString = number.replace(/[^+\d]/g, '');
+  return /\d{3}/.test(dialString) ? `tel:${dialString}` : null;
+}
+
+export const workerFormSchema = z.object({
+  name: lineSchema.min(1, 'Enter the worker’s name.'),
+  trade: lineSchema,
+  employer: lineSchema,
+  phone: lineSchema.refine((phone) => phone === '' || getPhoneUrl(phone) !== null, 'Enter a phone number in digits.'),
+  notes: z.string().trim(),
+});
+export type WorkerValues = z.infer<typeof workerFormSchema>;
+
+export const EMPTY_WORKER_VALUES: WorkerValues = { name: '', trade: '', employer: '', phone: '', notes: '' };
+
+/** The evidence form's fields except the file, with no rule that a half-filled form could break. */
+export const evidenceDraftSchema = z.object({
+  kind: z.enum(getKeys(EVIDENCE_KIND_LABELS)),
+  title: z.string(),
+  number: z.string(),
+  issuedOn: z.iso.date().nullable(),
+  expiresOn: z.iso.date().nullable(),
+});
+
+export const evidenceFormSchema = evidenceDraftSchema
+  .extend({
+    title: lineSchema.min(1, 'Enter a title.'),
+    number: lineSchema,
+    file: z.custom<StoredFile | null>().refine((file) => file !== null, 'Add a photo or a file of this record.'),
+  })
+  .refine(({ issuedOn, expiresOn }) => issuedOn === null || expiresOn === null || expiresOn >= issuedOn, {
+    path: ['expiresOn'],
+    message: 'The expiry date cannot be before the issue date.',
+  });
+export type EvidenceFormInput = z.input<typeof evidenceFormSchema>;
+export type EvidenceValues = z.output<typeof evidenceFormSchema>;
+
+export const EMPTY_EVIDENCE_INPUT: EvidenceFormInput = {
+  kind: 'TradeCard',
+  title: '',
+  number: '',
+  issuedOn: null,
+  expiresOn: null,
+  file: null,
+};
