@@ -9,6 +9,11 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 function createProject(platform, testMatch) {
+  const babelOptions = {
+    caller: { name: 'metro', bundler: 'metro', platform },
+    // Metro implements `import()`; Jest's module loader does not.
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  };
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
@@ -16,7 +21,7 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch,
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    transform: { '\\.(js|mjs|ts|mts|tsx)$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    transform: { '\\.(js|mjs|ts|mts|tsx)$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   };

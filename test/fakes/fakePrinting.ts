@@ -12,13 +12,24 @@ export const assetFontSource: FontSource = {
   readBase64: (weight) => readFile(join(FONT_DIRECTORY, PRINT_FONT_FILE_NAMES[weight]), 'base64'),
 };
 
+/** Lists the opacities of `pageHtml` as an engine does, because assembly locates chapters by them. */
+function createResources(pageHtml: string): string {
+  const matches = [...pageHtml.matchAll(/fill-opacity="([\d.]+)"/g)];
+  return `<< /ExtGState << ${matches.map(([, opacity], index) => `/G${index} << /ca ${opacity} >>`).join(' ')} >> >>`;
+}
+
 /** Written by hand so that the PDF library under test does not produce its own input. */
-function createBlankPdf({ width, height }: PrintRequest): Uint8Array {
+function createBlankPdf({ html, width, height }: PrintRequest): Uint8Array {
+  const pageResources = html.split('class="new-page"').map(createResources);
+  const pageRefs = pageResources.map((_, index) => `${index + 4} 0 R`);
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
-    '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
-    `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${width} ${height}] /Resources << >> /Contents 4 0 R >>`,
+    `<< /Type /Pages /Kids [${pageRefs.join(' ')}] /Count ${pageRefs.length} >>`,
     '<< /Length 3 >>\nstream\nq Q\nendstream',
+    ...pageResources.map(
+      (resources) =>
+        `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${width} ${height}] /Resources ${resources} /Contents 3 0 R >>`,
+    ),
   ];
   let body = '%PDF-1.4\n';
   let crossReferences = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
@@ -30,7 +41,7 @@ function createBlankPdf({ width, height }: PrintRequest): Uint8Array {
   return Buffer.from(body + crossReferences + trailer);
 }
 
-/** Records each request and prints one blank page. */
+/** Records each request and prints one blank page per forced page break. */
 export function createRecordingHtmlPrinter(fileStorage: StandInFileStorage) {
   const requests: PrintRequest[] = [];
   const printer = createHtmlPrinter(fileStorage, async (request) => {

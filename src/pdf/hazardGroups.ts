@@ -1,0 +1,71 @@
+import { getKeys, groupBy } from '@/domain/collections';
+import type { DocumentContent } from '@/domain/documents';
+import { filterHazards, HAZARD_CATEGORY_LABELS, type HazardEntry } from '@/domain/hazards';
+import type { MethodStep } from '@/domain/sections';
+import { isBlank, splitLines } from '@/domain/text';
+
+export interface NumberedHazard extends HazardEntry {
+  /** "H1" for the first hazard of the risk table. */
+  code: string;
+}
+
+export interface HazardGroup {
+  title: string;
+  /** Null for a category, or for the hazards that have no step. */
+  methodStepId: string | null;
+  /** The hazards that no earlier group has. Only these are printed in full. */
+  hazards: NumberedHazard[];
+  repeatedHazards: NumberedHazard[];
+}
+
+type UnnumberedGroup = Pick<HazardGroup, 'title' | 'methodStepId'> & { hazards: HazardEntry[] };
+
+export function getPrintedSteps({ sections, methodSteps }: DocumentContent): MethodStep[] {
+  return sections.methodology.notApplicable ? [] : methodSteps.filter((step) => !isBlank(step.description));
+}
+
+function groupByStep(content: DocumentContent, hazards: HazardEntry[]): UnnumberedGroup[] {
+  const linksByStepId = groupBy(content.hazardLinks, (link) => link.methodStepId);
+  return getPrintedSteps(content).map((step, index) => {
+    const hazardIds = new Set(linksByStepId.get(step.id)?.map((link) => link.hazardId));
+    return {
+      title: `Step ${index + 1} · ${splitLines(step.description)[0]}`,
+      methodStepId: step.id,
+      hazards: hazards.filter((hazard) => hazardIds.has(hazard.id)),
+    };
+  });
+}
+
+function groupByCategory(hazards: HazardEntry[]): UnnumberedGroup[] {
+  const hazardsByCategory = groupBy(hazards, (hazard) => hazard.category);
+  return getKeys(HAZARD_CATEGORY_LABELS).map((category) => ({
+    title: HAZARD_CATEGORY_LABELS[category],
+    methodStepId: null,
+    hazards: hazardsByCategory.get(category) ?? [],
+  }));
+}
+
+function numberHazards(groups: UnnumberedGroup[]): HazardGroup[] {
+  const numberedHazards = new Map<string, NumberedHazard>();
+  return groups.map((group) => {
+    const repeatedHazards = group.hazards.flatMap((hazard) => numberedHazards.get(hazard.id) ?? []);
+    const hazards = group.hazards
+      .filter((hazard) => !numberedHazards.has(hazard.id))
+      .map((hazard, index) => ({ ...hazard, code: `H${numberedHazards.size + index + 1}` }));
+    for (const hazard of hazards) numberedHazards.set(hazard.id, hazard);
+    return { ...group, hazards, repeatedHazards };
+  });
+}
+
+/** Groups the applicable hazards by method step when any is linked to one, otherwise by category. */
+export function getHazardGroups(content: DocumentContent): HazardGroup[] {
+  const hazards = filterHazards(content.hazards, 'Applicable');
+  const stepGroups = groupByStep(content, hazards);
+  const linkedHazards = new Set(stepGroups.flatMap((group) => group.hazards));
+  const unlinkedHazards = hazards.filter((hazard) => !linkedHazards.has(hazard));
+  const groups =
+    linkedHazards.size > 0
+      ? [...stepGroups, { title: 'General hazards', methodStepId: null, hazards: unlinkedHazards }]
+      : groupByCategory(hazards);
+  return numberHazards(groups.filter((group) => group.hazards.length > 0));
+}

@@ -1,0 +1,60 @@
+import { getKeys } from '@/domain/collections';
+import type { SafetyDocument } from '@/domain/documents';
+import { PPE_LABELS } from '@/domain/ppe';
+import { HIGH_RISK_WORK_LABELS } from '@/domain/swms';
+import { isBlank, joinText } from '@/domain/text';
+
+import { renderFactRows, renderSubsection, renderText, splitIntoRows } from '../blocks';
+import { html, type Html } from '../html';
+import { formatDate, type PrintInput } from '../printInput';
+
+const CHECKLIST_COLUMN_COUNT = 3;
+
+function renderChecklist(items: { label: string; isChecked: boolean }[]): Html[] {
+  const cells = items.map(
+    ({ label, isChecked }) =>
+      html`<div class="check ${isChecked && 'checked'}">
+        <div class="checkbox">${isChecked && '✓'}</div>
+        ${renderText(label)}
+      </div>`,
+  );
+  const rows = splitIntoRows(cells, CHECKLIST_COLUMN_COUNT).map((row) => html`<div class="checks">${row}</div>`);
+  return rows.length > 0 ? [html`<div class="unbroken">${rows}</div>`] : [];
+}
+
+export function renderPpe({ ppe, customPpe }: SafetyDocument): Html[] {
+  const labels = [...ppe.map((key) => PPE_LABELS[key]), ...customPpe.filter((label) => !isBlank(label))];
+  return renderChecklist(labels.map((label) => ({ label, isChecked: true })));
+}
+
+/** Prints the whole list, as Safe Work Australia's template does, so that a reviewer sees what was ruled out. */
+function renderHighRiskWork({ highRiskWork, highRiskWorkOther }: SafetyDocument): Html[] {
+  if (highRiskWork.length === 0) return [];
+  return renderChecklist(
+    getKeys(HIGH_RISK_WORK_LABELS).map((key) => {
+      const isChecked = highRiskWork.includes(key);
+      const detail = key === 'other' && isChecked && highRiskWorkOther;
+      return { label: joinText([HIGH_RISK_WORK_LABELS[key], detail], ': '), isChecked };
+    }),
+  );
+}
+
+export function renderSwms(input: PrintInput): Html[] {
+  const { document } = input.content;
+  if (document.type !== 'SWMS') return [];
+  const arrangements = [
+    ...renderFactRows([
+      ['Who ensures compliance', document.complianceOwner],
+      ['How compliance is ensured', document.complianceMethod],
+    ]),
+    ...renderFactRows([
+      ['Who reviews the controls', document.controlReviewOwner],
+      ['How the controls are reviewed', document.controlReviewMethod],
+    ]),
+    ...renderFactRows([
+      ['Workers consulted', document.workersConsulted],
+      ['Given to the principal contractor', formatDate(input, document.givenToContractorOn)],
+    ]),
+  ];
+  return [...renderHighRiskWork(document), ...renderSubsection('Monitoring, review and consultation', arrangements)];
+}

@@ -1,0 +1,36 @@
+import { sanitizeFileName } from '@/domain/fileNames';
+import type { PdfBytes } from '@/pdf/assembly/pdfFile';
+import type { DeviceServices } from '@/platform/DeviceServices';
+import { appendFileBytes } from '@/services/files/fileBytes';
+import { createTemporaryDirectory } from '@/services/files/paths';
+
+import { startStage, type ProgressOptions } from './progress';
+
+export interface PdfFile {
+  /** Inside a temporary directory of its own. */
+  path: string;
+  fileName: string;
+  sizeBytes: number;
+  pageCount: number;
+}
+
+/** The last stage of an operation. A failure or cancellation leaves no file behind. */
+export async function writePdfFile(
+  services: DeviceServices,
+  baseName: string,
+  { bytes, pageCount }: PdfBytes,
+  options: ProgressOptions,
+): Promise<PdfFile> {
+  startStage(options, 'Saving the PDF', 0.95);
+  const directory = await createTemporaryDirectory(services);
+  const fileName = sanitizeFileName(baseName, 'pdf');
+  const path = `${directory}/${fileName}`;
+  try {
+    await appendFileBytes(services.fileStorage, path, bytes);
+    startStage(options, 'Done', 1);
+  } catch (error) {
+    await services.fileStorage.remove(directory);
+    throw error;
+  }
+  return { path, fileName, sizeBytes: bytes.length, pageCount };
+}
