@@ -99,7 +99,7 @@ export function ChipGroup<Value extends string>({
   }
 
   return (
-    <View style={styles.group}>
+    <View hitSlop={4} style={styles.group}>
       {options.map(({ value, ...chipProps }) => (
         <Chip
           key={value}

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
   ScrollView,
+  useWindowDimensions,
   View,
   type FlatListProps,
   type NativeScrollEvent,
@@ -75,6 +76,7 @@ interface GradientListScreenProps<Item> extends Pick<
 /** A tab screen whose `GradientHeader` scrolls away with a virtualized list. */
 export function GradientListScreen<Item>(props: GradientListScreenProps<Item>) {
   const { spacing } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { header, renderItem, controls, emptyState, floatingButton, itemGap = spacing.md, ...listProps } = props;
   const styles = useStyles();
   const { backdrop, scrollProps } = useStatusBarBackdrop();
@@ -95,7 +97,7 @@ export function GradientListScreen<Item>(props: GradientListScreenProps<Item>) {
         renderItem={(info) => <View style={[styles.column, { paddingBottom: itemGap }]}>{renderItem(info)}</View>}
         contentContainerStyle={[
           styles.container,
-          { paddingBottom: floatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.lg },
+          { paddingBottom: floatingButton ? FLOATING_BUTTON_CLEARANCE * fontScale : spacing.lg },
         ]}
       />
       {backdrop}

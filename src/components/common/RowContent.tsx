@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { TextVariant } from '@/theme/typography';
 
 import { AppText } from './AppText';
+
+const MIN_TEXT_WIDTH = 132;
 
 export interface RowContentProps {
   title: string;
@@ -24,11 +26,12 @@ export interface RowContentProps {
 export function RowContent(props: RowContentProps) {
   const { title, subtitle, value, titleVariant = 'bodyMedium', titleColor, leading, trailing, indicator } = props;
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant={titleVariant} color={titleColor}>
             {title}
           </AppText>
@@ -67,6 +70,6 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexBasis: '50%', gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 1 },
   value: { maxWidth: '100%' },
 }));

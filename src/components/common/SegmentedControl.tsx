@@ -26,7 +26,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
   const { options, value, onChange, accessibilityLabel, disabled } = props;
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
+    <View role="radiogroup" aria-label={accessibilityLabel} hitSlop={2} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const selectedColor = option.subtle ? 'textPrimary' : 'onPrimary';

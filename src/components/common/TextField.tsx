@@ -37,7 +37,6 @@ export function TextField({
   const setFocusedField = use(FocusedFieldContext);
   const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const [contentHeight, setContentHeight] = useState(0);
   const { multiline, editable } = inputProps;
 
   return (
@@ -66,11 +65,8 @@ export function TextField({
             setFocusedField?.(null);
             onBlur?.(event);
           }}
-          onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
-          style={[
-            fieldStyles.input,
-            multiline && [styles.multiline, { minHeight: Math.max(minHeight, contentHeight) }],
-          ]}
+          scrollEnabled={!multiline}
+          style={[fieldStyles.input, multiline && [styles.multiline, { minHeight }]]}
         />
         {accessory && <View style={multiline ? styles.multilineAccessory : styles.accessory}>{accessory}</View>}
       </View>
@@ -79,7 +75,8 @@ export function TextField({
 }
 
 const useStyles = createThemedStyles(({ spacing, typography }) => ({
-  multiline: { lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
+  // A native multiline input grows with its text. fieldSizing asks the same of a browser's textarea.
+  multiline: { lineHeight: typography.body.lineHeight, textAlignVertical: 'top', fieldSizing: 'content' },
   accessory: { marginRight: 2 },
   multilineAccessory: {
     alignSelf: 'flex-end',

@@ -19,14 +19,12 @@ export const PPE_ICONS: Record<PpeKey, LucideIcon> = {
   faceShield: createLineIcon('M4 8a8 5 0 0 1 16 0z M4 8v7c0 4 4 6 8 6s8-2 8-6V8 M8 14l2-2 M10 17l5-5'),
   hearingProtection: Headphones,
   respirator: createLineIcon(
-    'M12 5C9 5 6 9 6 13s3 6 6 6 6-2 6-6-3-8-6-8z M7 9 2 7 M17 9l5-2 M6 15H2 M18 15h4 M12 11.5a2 2 0 1 0 0 4 2 2 0 0 0 0-4z',
+    'M7 13c1-4 3-8 5-8s4 4 5 8 M8.5 19c2 1.5 5 1.5 7 0 M5.5 13a3.5 3.5 0 1 0 0 7 3.5 3.5 0 0 0 0-7z M18.5 13a3.5 3.5 0 1 0 0 7 3.5 3.5 0 0 0 0-7z M12 12v3',
   ),
   harness: createLineIcon('M7 2l2 12 M17 2l-2 12 M8 7h8 M5 14h14 M8 14c-4 3-4 7-1 7s5-3 5-7c0 4 2 7 5 7s3-4-1-7'),
   coveralls: createLineIcon('M9 2 5 4l-2 8h3l2-4v14h3l1-7 1 7h3V8l2 4h3l-2-8-4-2-3 2z M12 4v7'),
   weldingMask: createLineIcon('M5 8a7 6 0 0 1 14 0v8l-4 6H9l-4-6z M9 8h6v4H9z M5 10H3 M19 10h2'),
-  kneePads: createLineIcon(
-    'M12 3c4 0 6 2 6 6v6c0 4-2 6-6 6s-6-2-6-6V9c0-4 2-6 6-6z M6 8H2 M6 16H2 M18 8h4 M18 16h4 M10 10h4 M10 14h4',
-  ),
+  kneePads: createLineIcon('M6 2l5 10-4 10 M14 2l2 5 M16 17l-2 5 M15 7h1a5 5 0 0 1 0 10h-1z M9 8.5h6 M10 15h5'),
   lifeJacket: createLineIcon('M10 21H6a2 2 0 0 1-2-2v-9a8 8 0 0 1 16 0v9a2 2 0 0 1-2 2h-4V11a3 3 0 1 0-4 0z M4 16h16'),
   sunProtection: Sun,
 };

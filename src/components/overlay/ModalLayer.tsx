@@ -41,6 +41,7 @@ export function ModalLayer(props: ModalLayerProps) {
   return (
     <Modal
       visible={isPresented}
+      aria-label={props.accessibilityLabel}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -53,8 +54,7 @@ export function ModalLayer(props: ModalLayerProps) {
 }
 
 function ModalContent(props: ModalLayerProps & { onHidden: () => void }) {
-  const { visible, onClose, onClosed, onHidden, placement, accessibilityLabel, panelStyle, foreground, children } =
-    props;
+  const { visible, onClose, onClosed, onHidden, placement, panelStyle, foreground, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const transition = useOverlayTransition(visible, HIDDEN_OFFSETS[placement], onHidden);
@@ -71,7 +71,7 @@ function ModalContent(props: ModalLayerProps & { onHidden: () => void }) {
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, { opacity: transition.opacity }]}>
         <Pressable
           tabIndex={-1}
-          style={styles.fill}
+          style={styles.scrimButton}
           onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         />
       </Animated.View>
@@ -80,9 +80,7 @@ function ModalContent(props: ModalLayerProps & { onHidden: () => void }) {
         keyboardVerticalOffset={placement === 'bottom' ? -insets.bottom : 0}
         style={[styles.fill, styles[placement], { paddingTop: insets.top }]}
       >
-        <Animated.View role="dialog" aria-label={accessibilityLabel} style={[panelStyle, transition]}>
-          {children}
-        </Animated.View>
+        <Animated.View style={[panelStyle, transition]}>{children}</Animated.View>
       </KeyboardAvoidingView>
       {foreground}
     </View>
@@ -91,6 +89,7 @@ function ModalContent(props: ModalLayerProps & { onHidden: () => void }) {
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   fill: { flex: 1 },
+  scrimButton: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   inert: { pointerEvents: 'none' },
   scrim: { backgroundColor: colors.scrim },
   bottom: { alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },

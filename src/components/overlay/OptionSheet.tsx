@@ -8,9 +8,10 @@ import { SheetModal } from './SheetModal';
 import type { QueuedModalProps, SelectOptions } from './types';
 
 export function OptionSheet<Value extends string>(props: SelectOptions<Value> & QueuedModalProps<Value | null>) {
-  const { options, selectedValue, onResult, ...sheetProps } = props;
+  const { header, options, selectedValue, onResult, ...sheetProps } = props;
   return (
     <SheetModal {...sheetProps} layout="rows" onClose={() => onResult(null)}>
+      {header}
       {options.map(({ value, label, description, icon, destructive }) => (
         <ListRow
           key={value}

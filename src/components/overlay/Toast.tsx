@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +18,7 @@ import { useOverlayTransition } from './useOverlayTransition';
 const TOAST_DURATION_MS = 3000;
 const LONG_TOAST_DURATION_MS = 8000;
 const HIDDEN_OFFSET = -24;
-const TONE_ICONS = { success: Check, info: Info, error: CircleAlert };
+const TONE_ICONS = { success: Check, info: Info, warning: TriangleAlert, error: CircleAlert };
 
 interface ToastProps {
   toast: ToastOptions;

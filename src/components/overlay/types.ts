@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 
 export interface ToastOptions {
   message: string;
-  tone?: 'success' | 'info' | 'error';
+  tone?: 'success' | 'info' | 'warning' | 'error';
   action?: { label: string; onPress: () => void };
 }
 
@@ -35,6 +36,8 @@ export interface SelectOption<Value> {
 
 export interface SelectOptions<Value> {
   title: string;
+  /** Content between the title and the options. */
+  header?: ReactNode;
   options: readonly SelectOption<Value>[];
   selectedValue?: Value | null;
 }
