@@ -1,4 +1,6 @@
-import { QueryClient } from '@tanstack/react-query';
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -8,4 +10,12 @@ export function createQueryClient(): QueryClient {
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
     },
   });
+}
+
+/** Makes `refetchOnWindowFocus` mean a return to the foreground. */
+export function useForegroundRefetch(): void {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    return () => subscription.remove();
+  }, []);
 }

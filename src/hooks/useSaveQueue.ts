@@ -14,3 +14,8 @@ export function useSaveQueue(): SaveQueue {
 export function useSaveFailure(): { error: unknown } | null {
   return useStore(useSaveQueue().store, (state) => state.failure);
 }
+
+/** For a header's subtitle. It does not change while typing, so that a keystroke re-renders only its field. */
+export function useSaveStatusLabel(): string {
+  return useSaveFailure() ? 'Not saved' : 'Saved';
+}

@@ -32,7 +32,7 @@ export function useDocumentEditor(documentId: string) {
       const previousCount = countSignatures() ?? 0;
       const result = await edit();
       if ((countSignatures() ?? previousCount) < previousCount) {
-        showToast({ message: 'Signatures were cleared because what was signed has changed.', tone: 'warning' });
+        showToast({ message: 'Signatures were cleared because what was signed has changed.', tone: 'info' });
       }
       return result;
     }
