@@ -26,6 +26,8 @@ export class ConnectionDriver implements Driver, DatabaseConnection {
   }
 
   async init(): Promise<void> {
+    // A large statement journal needs a temporary file, and SQLite finds no writable directory for one on Android.
+    await this.execute('PRAGMA temp_store = MEMORY');
     await this.execute('PRAGMA foreign_keys = ON');
     const { rows } = await this.execute('PRAGMA foreign_keys');
     if (rows[0]?.foreign_keys !== 1) throw new Error('PRAGMA foreign_keys is still off after it was enabled');

@@ -14,9 +14,13 @@ const MIGRATIONS: readonly (readonly string[])[] = [[...VERSION_1_TABLES, ...VER
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-export async function migrateDatabase(database: Database): Promise<void> {
+export async function getStoredSchemaVersion(database: Database): Promise<number> {
   const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(database);
-  const storedVersion = rows[0]?.user_version ?? 0;
+  return rows[0]?.user_version ?? 0;
+}
+
+export async function migrateDatabase(database: Database): Promise<void> {
+  const storedVersion = await getStoredSchemaVersion(database);
   if (storedVersion > SCHEMA_VERSION) {
     throw new AppError(
       `Unsupported database schemaVersion=${storedVersion}; maximum is ${SCHEMA_VERSION}`,

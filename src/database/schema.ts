@@ -19,6 +19,8 @@ export interface AppState {
   lastExportedAt: Timestamp | null;
   /** The time of the first write since the last export. */
   unexportedSince: Timestamp | null;
+  /** Increases with every write, so that an export can tell whether its snapshot is still current. */
+  writeCount: number;
 }
 
 /** What the versions of one document share. */

@@ -13,7 +13,10 @@ async function seedDatabase({ database, fileStorage, locale }: ServiceContext): 
     if (!(await transaction.selectFrom('appState').select('id').executeTakeFirst())) {
       const existingFiles = await fileStorage.listDirectory(resolveStoredPath(fileStorage, FILES_DIRECTORY_NAME));
       const allowsOrphanCleanup = existingFiles.length === 0;
-      await transaction.insertInto('appState').values({ id: 1, lastSequence: 0, allowsOrphanCleanup }).execute();
+      await transaction
+        .insertInto('appState')
+        .values({ id: 1, lastSequence: 0, writeCount: 0, allowsOrphanCleanup })
+        .execute();
       await transaction
         .insertInto('company')
         .values({ id: 1, ...createDefaultCompany(locale.regionCode) })

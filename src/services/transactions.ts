@@ -1,3 +1,4 @@
+import { markUnexportedWrite } from '@/database/appState';
 import { getDocument, updateDocumentRow } from '@/database/documents';
 import type { Database } from '@/database/schema';
 import { assertStatus } from '@/domain/documents';
@@ -11,11 +12,7 @@ type Operation<Result> = (transaction: Database) => Promise<Result>;
 export function writeRecords<Result>(context: ServiceContext, operation: Operation<Result>): Promise<Result> {
   return context.database.transaction().execute(async (transaction) => {
     const result = await operation(transaction);
-    await transaction
-      .updateTable('appState')
-      .set({ unexportedSince: getTimestamp(context) })
-      .where('unexportedSince', 'is', null)
-      .execute();
+    await markUnexportedWrite(transaction, getTimestamp(context));
     return result;
   });
 }

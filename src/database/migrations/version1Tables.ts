@@ -32,7 +32,8 @@ export const VERSION_1_TABLES = [
     lastSequence INTEGER NOT NULL CHECK (lastSequence >= 0),
     ${defineBoolean('allowsOrphanCleanup')},
     lastExportedAt TEXT,
-    unexportedSince TEXT
+    unexportedSince TEXT,
+    writeCount INTEGER NOT NULL DEFAULT 0
   ) STRICT`,
 
   `CREATE TABLE company (
