@@ -1,4 +1,5 @@
 import { RuleError } from './errors';
+import { FILE_EXTENSIONS, formatFileSize, type StoredFile } from './files';
 import type { FileType } from './fileSignatures';
 
 const MAX_FILE_SIZE_BYTES = 25 * 1024 * 1024;
@@ -44,4 +45,15 @@ export function calculateScaledWidth(size: { width: number; height: number }, ma
 /** Returns `fileName` without an accepted extension, or an empty string when the picker gave no name. */
 export function getFileTitle(fileName: string | null): string {
   return (fileName ?? '').replace(/\.(jpe?g|png|hei[cf]|pdf|zip)$/i, '').trim();
+}
+
+/** Appends " (2)", " (3)" and so on until `title` differs from each of `existingTitles`. */
+export function getUniqueTitle(title: string, existingTitles: readonly string[]): string {
+  let uniqueTitle = title;
+  for (let copyNumber = 2; existingTitles.includes(uniqueTitle); copyNumber++) uniqueTitle = `${title} (${copyNumber})`;
+  return uniqueTitle;
+}
+
+export function formatFileDescription({ mime, sizeBytes }: StoredFile): string {
+  return `${FILE_EXTENSIONS[mime].toUpperCase()} · ${formatFileSize(sizeBytes)}`;
 }

@@ -28,7 +28,7 @@ export type WorkerValues = z.infer<typeof workerFormSchema>;
 export const EMPTY_WORKER_VALUES: WorkerValues = { name: '', trade: '', employer: '', phone: '', notes: '' };
 
 /** The evidence form's fields except the file, with no rule that a half-filled form could break. */
-export const evidenceDraftSchema = z.object({
+const evidenceDraftSchema = z.object({
   kind: z.enum(getKeys(EVIDENCE_KIND_LABELS)),
   title: z.string(),
   number: z.string(),
@@ -57,3 +57,19 @@ export const EMPTY_EVIDENCE_INPUT: EvidenceFormInput = {
   expiresOn: null,
   file: null,
 };
+
+const interruptedFormSchema = z.object({
+  params: z.object({ workerId: z.string(), evidenceId: z.string().optional() }),
+  draft: evidenceDraftSchema,
+});
+export type InterruptedForm = z.infer<typeof interruptedFormSchema>;
+
+/** Returns null for a missing or malformed value, which must not stop the app from starting. */
+export function parseInterruptedForm(storedValue: string | null): InterruptedForm | null {
+  if (storedValue === null) return null;
+  try {
+    return interruptedFormSchema.parse(JSON.parse(storedValue));
+  } catch {
+    return null;
+  }
+}
