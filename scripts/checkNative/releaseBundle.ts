@@ -1,4 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { z } from 'zod';
@@ -33,7 +34,8 @@ export function createReleaseBundle(platform: NativePlatform, outputDirectory: s
 
 /** Compiles with the flags of a release build and returns the size of the bytecode in bytes. */
 export function compileBytecode(bundlePath: string): number {
-  const compilerDirectory = path.dirname(require.resolve('hermes-compiler/package.json'));
+  const reactNativeRequire = createRequire(require.resolve('react-native/package.json'));
+  const compilerDirectory = path.dirname(reactNativeRequire.resolve('hermes-compiler/package.json'));
   const bytecodePath = `${bundlePath}.hbc`;
   runTool(`${compilerDirectory}/hermesc/${HERMESC_PATHS[process.platform]}`, [
     ...['-w', '-O', '-emit-binary', '-output-source-map'],
