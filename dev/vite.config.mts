@@ -1,8 +1,13 @@
 import { fileURLToPath } from 'node:url';
 
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import { defineConfig } from 'vite';
 
-import { createPrintPlugin } from './printing/printPlugin';
+// Vite's own loader neither resolves "@/" nor accepts the project's CommonJS-typed files without a warning.
+const { createPrintPlugin }: typeof import('./printing/printPlugin') = requireTypeScript(
+  './printing/printPlugin.ts',
+  import.meta.url,
+);
 
 /** React Native libraries publish their browser implementations as `.web` files. */
 const EXTENSIONS = ['.web.mjs', '.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'];

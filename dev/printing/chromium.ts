@@ -3,9 +3,8 @@ import { delimiter, join } from 'node:path';
 
 import { chromium, type Browser } from 'playwright-core';
 
-// The Vite configuration imports this module, and its loader does not resolve "@/".
-import { AppError } from '../../src/domain/errors';
-import type { PrintRequest } from '../../src/platform/printing';
+import { AppError } from '@/domain/errors';
+import type { PrintRequest } from '@/platform/printing';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const POINTS_PER_INCH = 72;
@@ -13,7 +12,7 @@ const POINTS_PER_INCH = 72;
 let printBrowser: Promise<Browser> | undefined;
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH, PATH = '' }: Record<string, string | undefined> = process.env;
   const candidatePaths = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
     : PATH.split(delimiter).flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));

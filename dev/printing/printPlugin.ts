@@ -4,7 +4,8 @@ import { json } from 'node:stream/consumers';
 import type { Plugin, PreviewServer, ViteDevServer } from 'vite';
 import { z } from 'zod';
 
-import { getUserMessage } from '../../src/domain/errors';
+import { getUserMessage } from '@/domain/errors';
+
 import { closePrintBrowser, printWithChromium } from './chromium';
 import { PRINT_PATH } from './printProtocol';
 

@@ -12,7 +12,6 @@ export async function startPreviewServer(): Promise<{ url: string; close: () => 
   const outDir = await mkdtemp(join(tmpdir(), 'sitemethod-preview-'));
   const config = {
     configFile: CONFIG_FILE,
-    configLoader: 'bundle',
     mode: 'development',
     logLevel: 'error',
     build: { outDir, minify: false, reportCompressedSize: false },

@@ -7,8 +7,7 @@ const CONTRACT_URL = `/@fs${join(__dirname, '../contracts/deviceContract.ts')}`;
 
 /** Returns a handle to the stand-ins, in a page of the preview's origin that does not start the app. */
 async function loadStandIns(page) {
-  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-  await page.goto('/blank');
+  await page.goto('/blank.html');
   return page.evaluateHandle(async () => {
     await import('/@vite/env');
     const { createBrowserDeviceServices } = await import('/browser/createBrowserDeviceServices.ts');
