@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { getKeys } from './collections';
 import type { StoredFile } from './files';
-import { EVIDENCE_KIND_LABELS } from './workforce';
+import { EVIDENCE_KIND_LABELS, type EvidenceItem } from './workforce';
 
 const MAX_LINE_LENGTH = 120;
 
@@ -49,14 +49,12 @@ export const evidenceFormSchema = evidenceDraftSchema
 export type EvidenceFormInput = z.input<typeof evidenceFormSchema>;
 export type EvidenceValues = z.output<typeof evidenceFormSchema>;
 
-export const EMPTY_EVIDENCE_INPUT: EvidenceFormInput = {
-  kind: 'TradeCard',
-  title: '',
-  number: '',
-  issuedOn: null,
-  expiresOn: null,
-  file: null,
-};
+/** Returns the starting values for editing `item`, or for new evidence when it is null. */
+export function getEvidenceFormInput(item: EvidenceItem | null): EvidenceFormInput {
+  if (!item) return { kind: 'TradeCard', title: '', number: '', issuedOn: null, expiresOn: null, file: null };
+  const { kind, title, number, issuedOn, expiresOn, filePath, mime, sizeBytes, thumbnailPath } = item;
+  return { kind, title, number, issuedOn, expiresOn, file: { filePath, mime, sizeBytes, thumbnailPath } };
+}
 
 const interruptedFormSchema = z.object({
   params: z.object({ workerId: z.string(), evidenceId: z.string().optional() }),
