@@ -18,6 +18,11 @@ function ignoreRendererWarnings(): void {
   };
 }
 
+async function fetchSampleFile(fileName: string): Promise<Uint8Array> {
+  const response = await fetch(new URL(`./sampleData/files/${fileName}`, import.meta.url));
+  return new Uint8Array(await response.arrayBuffer());
+}
+
 async function hasRecords(deviceServices: DeviceServices): Promise<boolean> {
   const { database } = await startServices(deviceServices);
   const documentRow = await database.selectFrom('documents').select('id').limit(1).executeTakeFirst();
@@ -32,6 +37,7 @@ export async function renderApp(rootElement: HTMLElement, options: { loadsSample
   await Promise.all([...document.fonts].map((font) => font.load()));
 
   const deviceServices = await createBrowserDeviceServices();
-  if (options.loadsSampleData && !(await hasRecords(deviceServices))) await loadSampleData(deviceServices);
+  if (options.loadsSampleData && !(await hasRecords(deviceServices)))
+    await loadSampleData(deviceServices, fetchSampleFile);
   createRoot(rootElement).render(<App deviceServices={addFaults(deviceServices)} />);
 }
