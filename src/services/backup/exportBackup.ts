@@ -15,6 +15,7 @@ export interface ExportedBackup {
   /** The temporary directory that holds `file`. */
   directory: string;
   file: LocalFile;
+  fileName: string;
   sizeBytes: number;
   missingFiles: MissingFile[];
   snapshot: { createdAt: Timestamp; writeCount: number };
@@ -44,7 +45,8 @@ export function exportBackup(context: ServiceContext, options: ProgressOptions =
   const { fileStorage, zipArchiver } = context;
   return fillTemporaryDirectory(context, async (directory) => {
     const stagingDirectory = `${directory}/staging`;
-    const archivePath = `${directory}/SiteMethod backup ${getToday(context)}.zip`;
+    const fileName = `SiteMethod backup ${getToday(context)}.zip`;
+    const archivePath = `${directory}/${fileName}`;
 
     const { createdAt, missingFiles, writeCount } = await context.database.transaction().execute(async (database) => ({
       ...(await writeBackupDirectory({ ...context, database }, stagingDirectory, scaleProgress(options, 0, 0.5))),
@@ -60,6 +62,7 @@ export function exportBackup(context: ServiceContext, options: ProgressOptions =
     return {
       directory,
       file: { path: archivePath, mime: BACKUP_MIME },
+      fileName,
       sizeBytes: await fileStorage.getSizeBytes(archivePath),
       missingFiles,
       snapshot: { createdAt, writeCount },
