@@ -141,3 +141,24 @@ export function formatFileList(descriptions: readonly string[]): string {
 export function describePdf({ pageCount, sizeBytes }: { pageCount: number; sizeBytes: number }): string {
   return joinText([formatCount(pageCount, 'page'), formatFileSize(sizeBytes)]);
 }
+
+export interface PackageTotals {
+  fileCount: number;
+  sizeBytes: number;
+  /** True while `sizeBytes` leaves out a selected PDF that has not been generated. */
+  isPdfSizeUnknown: boolean;
+}
+
+export function calculatePackageTotals(
+  selection: PackageSelection,
+  source: PackageSource,
+  pdfSizeBytes: number | undefined,
+): PackageTotals {
+  const pdfFiles = selection.includePdf ? [{ sizeBytes: pdfSizeBytes ?? 0 }] : [];
+  const files = [...pdfFiles, ...getSelectedFiles(selection, source)];
+  return {
+    fileCount: files.length,
+    sizeBytes: sumSizeBytes(files),
+    isPdfSizeUnknown: selection.includePdf && pdfSizeBytes === undefined,
+  };
+}
