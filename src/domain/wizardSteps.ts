@@ -1,3 +1,5 @@
+import { getKeys } from './collections';
+
 /** The 16 wizard steps, in order. A key that is also a `SectionKey` edits that section. */
 export const WIZARD_STEP_LABELS = {
   project: 'Project',
@@ -18,3 +20,5 @@ export const WIZARD_STEP_LABELS = {
   communication: 'Communication record',
 } as const;
 export type WizardStepKey = keyof typeof WIZARD_STEP_LABELS;
+
+export const WIZARD_STEP_KEYS = getKeys(WIZARD_STEP_LABELS);
