@@ -72,8 +72,8 @@ export function renderBadge(label: string, className: string): Html {
   return html`<span class="badge ${className}">${label}</span>`;
 }
 
-export function renderRatingBadge(rating: number): Html {
-  return renderBadge(formatRiskRating(rating), getRiskBand(rating));
+export function renderRatingBadge(rating: number | null): Html {
+  return renderBadge(formatRiskRating(rating), rating === null ? 'unrated' : getRiskBand(rating));
 }
 
 export function renderSignature(signaturePath: string, caption: string): Html {

@@ -1,7 +1,14 @@
 import type { HtmlPrinter, PrintFontWeight, PrintRequest } from '@/platform/printing';
 
 import { prependHeading } from './blocks';
-import { getPrintGeometry, getSheetScale, type Orientation, type PrintGeometry, type Size } from './geometry';
+import {
+  getPrintGeometry,
+  getSheetScale,
+  POINTS_PER_EM,
+  type Orientation,
+  type PrintGeometry,
+  type Size,
+} from './geometry';
 import { getHazardGroups } from './hazardGroups';
 import { html, type Html, type HtmlValue } from './html';
 import { renderMarker } from './markers';
@@ -104,7 +111,8 @@ function renderChapter(chapters: Chapter[], chapter: Chapter, geometry: PrintGeo
     orientation === 'portrait'
       ? renderChapterHeading(index + 1, title, marker)
       : html`<div class="anchor">${marker}</div>`;
-  const className = chapters[index - 1]?.orientation === orientation ? 'continued' : 'new-page';
+  const previousOrientation = chapters[index - 1]?.orientation ?? 'portrait';
+  const className = previousOrientation === orientation ? 'continued' : 'new-page';
   return renderRegion(geometry[orientation].content, geometry.sheet, className, prependHeading(heading, blocks));
 }
 
@@ -113,7 +121,11 @@ export function buildPrintJob(input: PrintInput, { engine, fonts }: PrintEnviron
   const geometry = getPrintGeometry(input.company.paperSize);
   const { chapters, riskHeadingRow } = renderChapters(input);
   const chapterTitles = chapters.map(({ title }) => title);
-  const cover = renderCover(input, chapterTitles, renderMarker(0));
+  // The cover fills its page instead of forcing a break, so the first chapter follows directly when it overflows.
+  const coverHeight = geometry.portrait.content.height / POINTS_PER_EM - 1;
+  const cover = html`<div style="min-height:${coverHeight}em">
+    ${renderCover(input, chapterTitles, renderMarker(0))}
+  </div>`;
   const page = html`<!doctype html>
     <html lang="en">
       <head>

@@ -33,11 +33,11 @@ export const PAPER_DIMENSIONS: Record<PaperSize, Size> = {
 /** The length of 1em in the stylesheet. */
 export const POINTS_PER_EM = 10;
 
-export const SIDE_MARGIN = 40;
+const SIDE_MARGIN = 40;
 const BOTTOM_MARGIN = 56;
 
 /** The landscape frame also holds the risk table's title and column headings. */
-const TOP_MARGINS = { portrait: 90, landscape: 124 } as const;
+const TOP_MARGINS = { portrait: 92, landscape: 128 } as const;
 
 /** The cover's contents list has fixed dimensions, because assembly draws its page numbers. */
 export const CONTENTS_LIST = { width: 178, padding: 11, headingHeight: 20, rowHeight: 17 } as const;

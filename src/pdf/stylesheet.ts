@@ -3,7 +3,7 @@
 import type { HtmlPrinter, PrintFontWeight } from '@/platform/printing';
 
 import { getAccentColors } from './accentColors';
-import { CONTENTS_LIST, POINTS_PER_EM, SIDE_MARGIN } from './geometry';
+import { CONTENTS_LIST, POINTS_PER_EM } from './geometry';
 import { Html } from './html';
 
 const POINTS_PER_CSS_PIXEL = { chromium: 0.75, webkit: 0.8 } as const;
@@ -29,7 +29,7 @@ html {
 .anchor { height: 0 }
 h1, h2, h3, b, .strong { font-weight: 600 }
 h1 { font-size: 1.5em; line-height: 1.3; padding-bottom: 0.55em; letter-spacing: -0.01em }
-.chapter-number { display: inline-block; min-width: 1.1em; margin-right: 0.3em; color: var(--accent-text) }
+.chapter-number { margin-right: 0.6em; color: var(--accent-text) }
 h2 { font-size: 1.08em; padding: 1.25em 0 0.45em; color: var(--accent-text) }
 h1 + .unbroken > h2 { padding-top: 0 }
 h3 { font-size: 0.95em; padding: 0.3em 0 }
@@ -37,7 +37,7 @@ p { font-size: 0.95em; line-height: 1.48; padding-bottom: 0.45em }
 .text { white-space: pre-line }
 .bullet { padding-inline-start: 1em; text-indent: -1em; padding-bottom: 0.15em }
 .bullet::before { content: '•'; display: inline-block; width: 1em; text-indent: 0; color: var(--accent-text) }
-section > .bullet, .unbroken > .bullet { font-size: 0.95em; padding-bottom: 0.35em }
+:not(.cell, .fact) > .bullet { font-size: 0.95em; padding-bottom: 0.35em }
 .note { font-size: 0.86em; font-weight: 400; color: var(--muted) }
 .caption { font-size: 0.75em; padding-top: 0.7em }
 .label { font-size: 0.76em; font-weight: 600; letter-spacing: 0.04em; text-transform: uppercase; color: var(--muted) }
@@ -59,6 +59,7 @@ const COMPONENT_RULES = `
 .row { display: flex; font-size: 0.86em; border-bottom: var(--rule) }
 .cell { flex: none; padding: 0.6em 0.7em }
 .cell .note { padding-top: 0.2em }
+.cell .outlined { margin-top: 0.4em }
 .headings { background: var(--accent); color: var(--on-accent); font-size: 0.76em; font-weight: 600; border: 0 }
 .headings .cell { padding: 0.65em 0 0.65em 0.79em; white-space: nowrap }
 .signing { min-height: 3.9em }
@@ -80,8 +81,8 @@ const COMPONENT_RULES = `
 `;
 
 const FRAME_RULES = `
-.frame { padding: 0 ${toEm(SIDE_MARGIN)} }
-.frame-top { display: flex; flex-direction: column; padding-top: 2.2em }
+.frame { position: relative; margin: 0 auto }
+.frame-top { position: absolute; top: 0; width: 100%; display: flex; flex-direction: column; padding-top: 2.2em }
 .frame-top > * { flex: none }
 header { display: flex; align-items: center; height: 4.4em; padding-bottom: 0.5em; border-bottom: 0.18em solid var(--accent) }
 header img { flex: none; max-width: 12em; max-height: 3.4em; margin-right: 1em }
@@ -98,8 +99,7 @@ header img { flex: none; max-width: 12em; max-height: 3.4em; margin-right: 1em }
 .table-title h1 { padding: 0 }
 .rating-key { font-size: 0.82em }
 .rating-key .badge { margin-left: 0.6em }
-footer { padding-top: 1em }
-.footer-text { font-size: 0.7em; color: var(--muted); padding-top: 0.8em; border-top: var(--rule) }
+footer > div { margin-top: 1.43em; font-size: 0.7em; color: var(--muted); padding-top: 0.8em; border-top: var(--rule) }
 `;
 
 const COVER_RULES = `
@@ -130,8 +130,9 @@ nav {
 .risk-change .text, .detail .text { flex: 1 }
 .risk-change .text { padding-right: 0.6em }
 .risk-change .badge { flex: none; width: 7.3em; padding-inline: 0; text-align: center }
+.unrated { font-weight: 400; color: var(--muted) }
 .arrow { flex: none; padding: 0 0.35em; color: var(--muted) }
-.detail .note { flex: none; width: 8.3em }
+.detail .note { flex: none; width: 9em }
 `;
 
 const CHAPTER_RULES = `
@@ -182,8 +183,8 @@ export function renderStylesheet(
 ): Html {
   const accent = getAccentColors(accentColor);
   return new Html(`<style>
-@font-face { font-family: Inter; font-weight: 400; src: url(data:font/woff2;base64,${fonts.regular}) }
-@font-face { font-family: Inter; font-weight: 600; src: url(data:font/woff2;base64,${fonts.bold}) }
+@font-face { font-family: Inter; font-weight: 400; font-display: swap; src: url(data:font/woff2;base64,${fonts.regular}) }
+@font-face { font-family: Inter; font-weight: 600; font-display: swap; src: url(data:font/woff2;base64,${fonts.bold}) }
 html {
   font-size: ${POINTS_PER_EM / POINTS_PER_CSS_PIXEL[engine]}px;
   --accent: ${accent.fill}; --on-accent: ${accent.textOnFill}; --accent-text: ${accent.textOnWhite};

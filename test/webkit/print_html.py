@@ -30,6 +30,8 @@ def create_print_settings(pdf_path):
 
 
 def print_html(html_path, pdf_path, width, height):
+    # GTK rounds glyph advances to whole pixels when it hints. iOS does not hint.
+    Gtk.Settings.get_default().set_properties(gtk_xft_hinting=0, gtk_xft_hintstyle="hintnone")
     web_view = WebKit2.WebView.new_with_context(WebKit2.WebContext.new_ephemeral())
     window = Gtk.OffscreenWindow(default_width=width, default_height=height)
     window.add(web_view)

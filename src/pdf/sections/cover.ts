@@ -45,13 +45,9 @@ function renderContents(chapterTitles: string[]): Html {
 }
 
 function renderRiskChange(hazard: HazardEntry, initialRating: number): Html {
-  const residualRating = getResidualRating(hazard);
-  return html`
-    <div class="risk-change">
-      ${renderText(hazard.title)}${renderRatingBadge(initialRating)}
-      ${residualRating !== null && html`<span class="arrow">→</span>${renderRatingBadge(residualRating)}`}
-    </div>
-  `;
+  const badges = html`${renderRatingBadge(initialRating)}<span class="arrow">→</span
+    >${renderRatingBadge(getResidualRating(hazard))}`;
+  return html`<div class="risk-change">${renderText(hazard.title)}${badges}</div>`;
 }
 
 function renderHighestRisks(hazards: HazardEntry[]): Html | null {

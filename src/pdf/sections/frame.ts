@@ -43,13 +43,13 @@ function renderFooter(input: PrintInput): Html {
 }
 
 /** Returns what assembly repeats on every page of one orientation. `tableHeading` sits directly above the content. */
-export function renderFrame(input: PrintInput, { content }: PageGeometry, tableHeading?: Html): Html {
+export function renderFrame(input: PrintInput, { paper, content }: PageGeometry, tableHeading?: Html): Html {
+  // A percentage padding refers to the width, so the footer's position does not depend on the engine's pixel size.
+  const footerOffsetPercent = (100 * (content.top + content.height)) / content.width;
   return html`
-    <div class="frame">
+    <div class="frame" style="width:${(100 * content.width) / paper.width}%">
       <div class="frame-top" style="height:${content.top / POINTS_PER_EM}em">${renderHeader(input)}${tableHeading}</div>
-      <footer style="margin-top:${content.height / POINTS_PER_EM}em">
-        <div class="footer-text">${renderFooter(input)}</div>
-      </footer>
+      <footer style="padding-top:${footerOffsetPercent}%"><div>${renderFooter(input)}</div></footer>
     </div>
   `;
 }

@@ -76,7 +76,7 @@ function renderCrossReferences({ repeatedHazards }: HazardGroup): Html | null {
   if (repeatedHazards.length === 0) return null;
   const names = repeatedHazards.map(({ code, title }) => html`<span><b>${code}</b>&nbsp;<bdi>${title}</bdi></span>`);
   return html`<div class="cross-references unbroken">
-    <span class="note">Controls above also apply for</span>${names}
+    <span class="note">Also applies, with the controls given above:</span>${names}
   </div>`;
 }
 

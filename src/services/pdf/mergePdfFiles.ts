@@ -26,6 +26,8 @@ export const SKIP_REASON_LABELS = {
 } as const;
 export type SkipReason = keyof typeof SKIP_REASON_LABELS;
 
+type MergeServices = Pick<DeviceServices, 'fileStorage' | 'imageConverter' | 'generateId'>;
+
 export interface MergeInput {
   /** Absolute. */
   path: string;
@@ -56,7 +58,7 @@ function selectImageWidth({ width, height }: ImageSize): number {
 
 /** pdf-lib embeds a JPEG as it is, but would decode a PNG in JavaScript. Returns null for an unreadable image. */
 async function readAsJpeg(
-  { fileStorage, imageConverter }: DeviceServices,
+  { fileStorage, imageConverter }: MergeServices,
   sourcePath: string,
 ): Promise<Uint8Array | null> {
   const image = await imageConverter
@@ -70,7 +72,7 @@ async function readAsJpeg(
 
 /** Returns the number of bytes appended, or the reason why `input` was not. */
 async function appendInput(
-  services: DeviceServices,
+  services: MergeServices,
   merger: PdfMerger,
   { path, mime, title }: MergeInput,
   { paperSize, remainingBytes }: { paperSize: PaperSize; remainingBytes: number },
@@ -94,7 +96,7 @@ async function appendInput(
 
 /** Every input is either in `file`, in order and with a bookmark, or in `skippedInputs`. */
 export async function mergePdfFiles<Input extends MergeInput>(
-  services: DeviceServices,
+  services: MergeServices,
   { documentPath, inputs, title, paperSize }: MergeRequest<Input>,
   options: ProgressOptions = {},
 ): Promise<MergeResult<Input>> {

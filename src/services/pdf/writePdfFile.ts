@@ -16,7 +16,7 @@ export interface PdfFile {
 
 /** The last stage of an operation. A failure or cancellation leaves no file behind. */
 export async function writePdfFile(
-  services: DeviceServices,
+  services: Pick<DeviceServices, 'fileStorage' | 'generateId'>,
   baseName: string,
   { bytes, pageCount }: PdfBytes,
   options: ProgressOptions,

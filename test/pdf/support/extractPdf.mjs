@@ -1,10 +1,23 @@
 // Reads a PDF from standard input and prints its contents as JSON. PDF.js is an ES module that Jest cannot load.
 import { buffer } from 'node:stream/consumers';
 
-import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
+import { PDFDict, PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { getDocumentProxy } from 'unpdf';
 
-const { OPS } = await getResolvedPDFJS();
-const pdf = await getDocumentProxy(new Uint8Array(await buffer(process.stdin)), { verbosity: 0 });
+const bytes = await buffer(process.stdin);
+const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+
+const pageNodes = (await PDFDocument.load(bytes)).getPages().map((page) => page.node);
+
+/** On Node 20, PDF.js's operator list omits images intermittently, so they are read from the resources. */
+function listImages(resources) {
+  const refs = resources?.lookupMaybe(PDFName.of('XObject'), PDFDict)?.values() ?? [];
+  return refs.flatMap((ref) => {
+    const getEntry = (key) => resources.context.lookup(ref).dict.lookup(PDFName.of(key));
+    if (getEntry('Subtype') === PDFName.of('Form')) return listImages(getEntry('Resources'));
+    return { width: getEntry('Width').asNumber(), height: getEntry('Height').asNumber() };
+  });
+}
 
 async function getPageNumber(destination) {
   return (await pdf.getPageIndex(destination[0])) + 1;
@@ -20,7 +33,6 @@ async function extractPage(pageNumber) {
   const page = await pdf.getPage(pageNumber);
   const viewport = page.getViewport({ scale: 1 });
   const { items } = await page.getTextContent();
-  const { fnArray, argsArray } = await page.getOperatorList();
   const annotations = await page.getAnnotations();
   const text = items.map((item) => item.str + (item.hasEOL ? ' ' : '')).join('');
   return {
@@ -29,9 +41,7 @@ async function extractPage(pageNumber) {
     rotation: page.rotate,
     text: text.replace(/\s+/g, ' '),
     items: items.filter((item) => item.str.trim()).map((item) => toTextItem(item, viewport)),
-    images: argsArray
-      .filter((_, index) => fnArray[index] === OPS.paintImageXObject)
-      .map(([, width, height]) => ({ width, height })),
+    images: listImages(pageNodes[pageNumber - 1].Resources()),
     fieldValues: annotations.filter(({ subtype }) => subtype === 'Widget').map(({ fieldValue }) => fieldValue),
     linkedPageNumbers: await Promise.all(annotations.filter(({ dest }) => dest).map(({ dest }) => getPageNumber(dest))),
   };

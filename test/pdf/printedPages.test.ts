@@ -1,0 +1,6 @@
+import { closePrintBrowser, printWithChromium } from '../../dev/printing/chromium';
+import { describePrintedPages } from './support/describePrintedPages';
+
+afterAll(closePrintBrowser);
+
+describePrintedPages(printWithChromium, 'chromium');
