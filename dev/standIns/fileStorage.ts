@@ -5,7 +5,7 @@ import type { DirectoryEntry, FileStorage } from '@/platform/storage';
 
 import { getParentPath, type FileBackend } from './FileBackend';
 
-export const DEFAULT_FREE_BYTES = 32 * 1024 ** 3;
+const DEFAULT_FREE_BYTES = 32 * 1024 ** 3;
 
 export interface StandInFileStorage extends FileStorage {
   readBytes(path: string): Promise<Uint8Array<ArrayBuffer>>;

@@ -1,6 +1,6 @@
 import type { PermissionName, Permissions, PermissionStatus } from '@/platform/input';
 
-export interface ScriptedPermissions extends Permissions {
+interface ScriptedPermissions extends Permissions {
   /** The names that were requested, in order. */
   readonly requestedNames: PermissionName[];
   getSettingsOpenCount(): number;

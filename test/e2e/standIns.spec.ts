@@ -44,3 +44,28 @@ test('the print route refuses a request that does not come from the preview', as
   const response = await request.post('/print', { data: { html: '', width: 100, height: 100 } });
   expect(response.status()).toBe(403);
 });
+
+test('the picker returns the file from the file chooser', async ({ page }) => {
+  const standIns = await loadStandIns(page);
+  page.on('filechooser', (chooser) =>
+    chooser.setFiles({ name: 'plan.txt', mimeType: 'text/plain', buffer: Buffer.from('abc') }),
+  );
+  const pickedFile = await standIns.evaluate(async ({ filePicker, fileStorage }) => {
+    const [file] = await filePicker.pickFiles({ filter: 'attachment', multiple: false });
+    const path = `${fileStorage.cacheDirectory}/picked`;
+    await file.copyTo(path);
+    return { name: file.name, text: atob(await fileStorage.readBase64(path, 0, 10)) };
+  });
+  expect(pickedFile).toEqual({ name: 'plan.txt', text: 'abc' });
+});
+
+test('a shared file is downloaded under its name on disk', async ({ page }) => {
+  const standIns = await loadStandIns(page);
+  const download = page.waitForEvent('download');
+  await standIns.evaluate(async ({ fileStorage, shareSheet }) => {
+    const path = `${fileStorage.cacheDirectory}/plan.txt`;
+    await fileStorage.appendBase64(path, btoa('abc'));
+    await shareSheet.shareFiles([{ path, mime: 'text/plain' }]);
+  });
+  expect((await download).suggestedFilename()).toBe('plan.txt');
+});
