@@ -37,7 +37,7 @@ export function LogoCard() {
     <ListCard>
       <ListRow
         title={hasLogo ? 'Replace logo' : 'Add logo'}
-        subtitle="A PNG or JPEG that reads well on white."
+        subtitle="It prints on a white page."
         leading={<CompanyLogo />}
         chevron={!hasLogo}
         onPress={chooseLogo.run}

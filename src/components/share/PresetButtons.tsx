@@ -21,7 +21,7 @@ export function SavePresetButton({ rule, onSaved }: SavePresetButtonProps) {
     const name = await promptText({
       title: 'Save as a preset',
       label: 'Preset name',
-      placeholder: 'Site induction',
+      placeholder: 'e.g. Site induction',
       initialValue: '',
       confirmLabel: 'Save',
     });

@@ -34,7 +34,7 @@ export function CompanySettingsScreen({ navigation }: ScreenProps<'CompanySettin
         <CompanyTextField
           field="name"
           label="Company name"
-          placeholder="Acme Roofing Ltd"
+          placeholder="e.g. Acme Roofing Ltd"
           autoCapitalize="words"
           textContentType="organizationName"
           enterKeyHint="next"
@@ -45,7 +45,7 @@ export function CompanySettingsScreen({ navigation }: ScreenProps<'CompanySettin
           ref={addressRef}
           field="address"
           label="Address"
-          placeholder="12 Example Street, Leeds"
+          placeholder="e.g. 12 Example Street, Leeds"
           autoCapitalize="words"
           autoComplete="street-address"
           multiline
@@ -54,7 +54,7 @@ export function CompanySettingsScreen({ navigation }: ScreenProps<'CompanySettin
         <CompanyTextField
           field="phone"
           label="Phone"
-          placeholder="0113 496 0000"
+          placeholder="e.g. 0113 496 0000"
           inputMode="tel"
           autoComplete="tel"
           enterKeyHint="next"
@@ -65,7 +65,7 @@ export function CompanySettingsScreen({ navigation }: ScreenProps<'CompanySettin
           ref={emailRef}
           field="email"
           label="Email"
-          placeholder="office@example.com"
+          placeholder="e.g. office@example.com"
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
@@ -78,7 +78,7 @@ export function CompanySettingsScreen({ navigation }: ScreenProps<'CompanySettin
           ref={regNoRef}
           field="regNo"
           label="Registration number"
-          placeholder="01234567"
+          placeholder="e.g. 01234567"
           hint="A company number, ABN or licence number. Printed under document control."
           autoCapitalize="characters"
           autoCorrect={false}

@@ -40,7 +40,7 @@ export function SettingsScreen() {
         <ListRow
           title={name.trim() || 'Add your company'}
           titleVariant="cardTitle"
-          subtitle="Company details, logo and PDF colour"
+          subtitle="Company details and logo"
           leading={<CompanyLogo />}
           chevron
           onPress={() => navigation.navigate('CompanySettings')}
