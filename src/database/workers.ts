@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { addCalendarDays, type CalendarDate } from '@/domain/dates';
 import { RuleError } from '@/domain/errors';
@@ -65,11 +65,12 @@ export function listWorkerSummaries(
   today: CalendarDate,
   page: Page,
 ): Promise<WorkerSummary[]> {
-  const lastWarningDate = addCalendarDays(today, EXPIRY_WARNING_DAYS);
+  const isExpired = sql<SqlBool>`expiresOn < ${today}`;
+  const isExpiring = sql<SqlBool>`expiresOn BETWEEN ${today} AND ${addCalendarDays(today, EXPIRY_WARNING_DAYS)}`;
   const priority = sql<number>`CASE
     WHEN archived THEN 0
-    WHEN id IN (SELECT workerId FROM evidenceItems WHERE expiresOn < ${today}) THEN 1
-    WHEN id IN (SELECT workerId FROM evidenceItems WHERE expiresOn BETWEEN ${today} AND ${lastWarningDate}) THEN 2
+    WHEN id IN (SELECT workerId FROM evidenceItems WHERE ${isExpired}) THEN 1
+    WHEN id IN (SELECT workerId FROM evidenceItems WHERE ${isExpiring}) THEN 2
     WHEN EXISTS (SELECT 1 FROM evidenceItems WHERE workerId = workers.id) THEN 3
     ELSE 4 END`;
   const pageWorkers = selectMatchingWorkers(database, filter)
@@ -80,26 +81,21 @@ export function listWorkerSummaries(
     .limit(page.limit)
     .offset(page.offset);
 
+  const countEvidence = (condition: Expression<SqlBool>) =>
+    sql<number>`(SELECT count(*) FROM evidenceItems WHERE workerId = worker.id AND ${condition})`;
+
   // Paging first means that only the evidence of one page is counted.
   return database
     .selectFrom(pageWorkers.as('worker'))
-    .leftJoin('evidenceItems', 'workerId', 'worker.id')
-    .select(({ fn, between }) => [
-      'worker.id',
-      'name',
-      'trade',
-      'archived',
-      fn.count<number>('workerId').as('evidenceCount'),
-      fn.countAll<number>().filterWhere('expiresOn', '<', today).as('expiredCount'),
-      fn
-        .countAll<number>()
-        .filterWhere(between('expiresOn', today, lastWarningDate))
-        .as('expiringCount'),
+    .select(['id', 'name', 'trade', 'archived'])
+    .select([
+      countEvidence(sql`TRUE`).as('evidenceCount'),
+      countEvidence(isExpired).as('expiredCount'),
+      countEvidence(isExpiring).as('expiringCount'),
     ])
-    .groupBy('worker.id')
     .orderBy('priority')
     .orderBy('searchText')
-    .orderBy('worker.id')
+    .orderBy('id')
     .execute();
 }
 

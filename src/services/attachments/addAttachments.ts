@@ -1,3 +1,4 @@
+import { insertRows } from '@/database/insertRows';
 import { getUserMessage } from '@/domain/errors';
 import { getFileTitle, getUniqueTitle } from '@/domain/fileImport';
 import { isImageMime, type AttachmentCategory } from '@/domain/files';
@@ -31,7 +32,7 @@ async function addAttachment(
       const existingTitles = rows.map((row) => row.title);
       const title = getUniqueTitle(baseTitle, existingTitles);
       const row = { ...file, documentId, id: context.generateId(), category, title, addedAt: getTimestamp(context) };
-      await transaction.insertInto('attachments').values(row).execute();
+      await insertRows(transaction, 'attachments', [row]);
       return row.id;
     });
   } catch (error) {

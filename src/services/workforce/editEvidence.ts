@@ -1,4 +1,5 @@
 import { getEvidence } from '@/database/evidence';
+import { insertRows } from '@/database/insertRows';
 import type { EvidenceValues } from '@/domain/workforceForms';
 
 import type { ServiceContext } from '../context';
@@ -9,7 +10,7 @@ import { writeRecords } from '../transactions';
 export async function createEvidence(context: ServiceContext, workerId: string, values: EvidenceValues) {
   const { file, ...fields } = values;
   const row = { ...fields, ...file, id: context.generateId(), workerId };
-  await writeRecords(context, (transaction) => transaction.insertInto('evidenceItems').values(row).execute());
+  await writeRecords(context, (transaction) => insertRows(transaction, 'evidenceItems', [row]));
   return row.id;
 }
 

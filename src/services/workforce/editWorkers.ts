@@ -1,4 +1,5 @@
 import { listEvidence } from '@/database/evidence';
+import { insertRows } from '@/database/insertRows';
 import { countLinkedDocuments, getWorkerSearchText } from '@/database/workers';
 import { RuleError } from '@/domain/errors';
 import type { WorkerValues } from '@/domain/workforceForms';
@@ -10,7 +11,7 @@ import { writeRecords } from '../transactions';
 /** Returns the new worker's ID. */
 export async function createWorker(context: ServiceContext, values: WorkerValues): Promise<string> {
   const row = { ...values, id: context.generateId(), archived: false, searchText: getWorkerSearchText(values) };
-  await writeRecords(context, (transaction) => transaction.insertInto('workers').values(row).execute());
+  await writeRecords(context, (transaction) => insertRows(transaction, 'workers', [row]));
   return row.id;
 }
 
