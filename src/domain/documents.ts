@@ -124,3 +124,13 @@ export function isReviewOverdue(document: Pick<SafetyDocument, 'status' | 'revie
 export function getSupervisor({ document, crew }: Pick<DocumentDetails, 'document' | 'crew'>): CrewMember | undefined {
   return crew.find((member) => member.id === document.supervisorWorkerId);
 }
+
+/** The author can clear a Draft's title in the wizard. */
+export function getDisplayTitle({ title }: Pick<SafetyDocument, 'title'>): string {
+  return title.trim() || 'Untitled document';
+}
+
+/** The newest remaining version below this one. A deleted issued version leaves a gap in the numbers. */
+export function getPreviousVersion({ document, versions }: DocumentDetails): DocumentVersion | undefined {
+  return versions.find(({ version }) => version < document.version);
+}

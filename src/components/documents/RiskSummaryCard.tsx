@@ -1,0 +1,100 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { RiskBadge } from '@/components/common/RiskBadge';
+import type { HazardEntry } from '@/domain/hazards';
+import { RISK_BANDS, type RiskBand } from '@/domain/risk';
+import { getRiskSummary, type BandCount } from '@/domain/riskSummary';
+import { formatCount } from '@/domain/text';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useTheme } from '@/theme/useTheme';
+
+const BAR_LABEL_WIDTH = 46;
+
+function getBandLabel(band: RiskBand | null): string {
+  return band ? RISK_BANDS[band].label : 'Not rated';
+}
+
+function describeBandCounts(bandCounts: BandCount[]): string {
+  return bandCounts.map(({ band, count }) => `${count} ${getBandLabel(band)}`).join(', ');
+}
+
+interface RiskSummaryCardProps {
+  hazards: HazardEntry[];
+  onPress: () => void;
+}
+
+export function RiskSummaryCard({ hazards, onPress }: RiskSummaryCardProps) {
+  const styles = useStyles();
+  const { hazardCount, initial, residual } = getRiskSummary(hazards);
+  const title = hazardCount === 0 ? 'No hazards yet' : formatCount(hazardCount, 'hazard');
+
+  if (initial.highestRating === null && residual.highestRating === null) {
+    const message = hazardCount === 0 ? 'Mark the hazards that apply to this job.' : 'No risk ratings have been set.';
+    return (
+      <Card accessibilityLabel={`${title}. ${message}`} onPress={onPress}>
+        <AppText variant="heading">{title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {message}
+        </AppText>
+      </Card>
+    );
+  }
+
+  const accessibilityLabel = `${title}. Before controls: ${describeBandCounts(initial.bandCounts)}. After controls: ${describeBandCounts(residual.bandCounts)}.`;
+  return (
+    <Card accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.card}>
+      <View style={styles.header}>
+        <AppText variant="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {residual.highestRating !== null && (
+          <View style={styles.row}>
+            <AppText variant="caption" color="textSecondary">
+              Highest residual
+            </AppText>
+            <RiskBadge rating={residual.highestRating} />
+          </View>
+        )}
+      </View>
+      <RiskBar label="Before" bandCounts={initial.bandCounts} />
+      <RiskBar label="After" bandCounts={residual.bandCounts} />
+    </Card>
+  );
+}
+
+/** Each segment names its band, because colour alone must not convey a risk. */
+function RiskBar({ label, bandCounts }: { label: string; bandCounts: BandCount[] }) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      <AppText variant="caption" color="textSecondary" style={{ width: BAR_LABEL_WIDTH * fontScale }}>
+        {label}
+      </AppText>
+      <View style={styles.bar}>
+        {bandCounts.map(({ band, count }) => {
+          const tone = tones[band ?? 'neutral'];
+          return (
+            <View key={band} style={[styles.segment, { flexGrow: count, backgroundColor: tone.background }]}>
+              <AppText variant="label" align="center" style={{ color: tone.text }}>
+                {count} × {getBandLabel(band)}
+              </AppText>
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ radius, spacing }) => ({
+  card: { gap: spacing.sm + 2 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  title: { flexGrow: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bar: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  segment: { paddingHorizontal: 6, paddingVertical: 3, borderRadius: radius.badge },
+}));

@@ -1,0 +1,40 @@
+import type { DocumentContent } from './documents';
+import { filterHazards, getHazardText } from './hazards';
+import type { SubstanceText } from './substances';
+import type { TemplateContent } from './templates';
+import { isBlank } from './text';
+
+function getSubstanceText({ product, usage, ghsClasses, exposureRoutes, controls, firstAid }: SubstanceText) {
+  return { product, usage, ghsClasses, exposureRoutes, controls, firstAid };
+}
+
+/** Keeps how the job is done. Leaves out scores, people, files, site details and all that is marked not applicable. */
+export function buildTemplateContent(content: DocumentContent): TemplateContent {
+  const { document, sections, hazardLinks } = content;
+  const steps = sections.methodology.notApplicable
+    ? []
+    : content.methodSteps.filter(({ description }) => !isBlank(description));
+  const writtenSections = Object.values(sections).filter(({ body, notApplicable }) => !notApplicable && !isBlank(body));
+
+  function getStepIndexes(hazardId: string): number[] {
+    const stepIds = hazardLinks.filter((link) => link.hazardId === hazardId).map((link) => link.methodStepId);
+    return steps.flatMap((step, index) => (stepIds.includes(step.id) ? [index] : []));
+  }
+
+  return {
+    scope: document.scope,
+    steps: steps.map(({ description }) => description),
+    hazards: filterHazards(content.hazards, 'Applicable').map((hazard) => ({
+      ...getHazardText(hazard),
+      id: hazard.id,
+      templateId: hazard.templateId,
+      stepIndexes: getStepIndexes(hazard.id),
+    })),
+    sections: Object.fromEntries(writtenSections.map(({ sectionKey, body }) => [sectionKey, body])),
+    ppe: document.ppe,
+    customPpe: document.customPpe,
+    substances: sections.substances.notApplicable ? [] : content.substances.map(getSubstanceText),
+    // "Other" means nothing without its description, which is particular to the job.
+    highRiskWork: document.highRiskWork.filter((key) => key !== 'other'),
+  };
+}

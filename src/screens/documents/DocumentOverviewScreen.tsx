@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileDown from 'lucide-react-native/icons/file-down';
+import GitBranch from 'lucide-react-native/icons/git-branch';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
+
+import { ActionBar } from '@/components/common/ActionBar';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { GradientHeader } from '@/components/common/GradientHeader';
+import { GradientScreen } from '@/components/common/GradientScreen';
+import { IconButton } from '@/components/common/IconButton';
+import { QueryView } from '@/components/common/QueryView';
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { StatusBadge } from '@/components/common/StatusBadge';
+import { NextActionCard } from '@/components/documents/NextActionCard';
+import { QuickActions } from '@/components/documents/QuickActions';
+import { RiskSummaryCard } from '@/components/documents/RiskSummaryCard';
+import { SignOffTimeline } from '@/components/documents/SignOffTimeline';
+import { StatusNotice } from '@/components/documents/StatusNotice';
+import { VersionLinks } from '@/components/documents/VersionLinks';
+import { StepList } from '@/components/wizard/StepList';
+import { DOCUMENT_TYPE_LABELS, getDisplayTitle, type DocumentContent } from '@/domain/documents';
+import { joinText } from '@/domain/text';
+import type { WizardStepKey } from '@/domain/wizardSteps';
+import { useDocumentContent } from '@/hooks/documents/documentQueries';
+import { useDocumentMenu } from '@/hooks/documents/useDocumentMenu';
+import { useEditDocument } from '@/hooks/documents/useEditDocument';
+import { usePdfActions } from '@/hooks/share/usePdfActions';
+import type { RootNavigation, ScreenProps } from '@/navigation/types';
+
+export function DocumentOverviewScreen({ navigation, route }: ScreenProps<'DocumentOverview'>) {
+  const { documentId } = route.params;
+  const query = useDocumentContent(documentId);
+  if (query.data) return <DocumentOverview key={documentId} content={query.data} />;
+  return (
+    <GradientScreen header={<GradientHeader title="Document" onBack={navigation.goBack} />}>
+      <QueryView query={query} padded={false}>
+        {() => null}
+      </QueryView>
+    </GradientScreen>
+  );
+}
+
+function DocumentOverview({ content }: { content: DocumentContent }) {
+  const navigation = useNavigation<RootNavigation>();
+  const { document } = content;
+  const documentId = document.id;
+  const { edit, revise } = useEditDocument(content);
+  const menu = useDocumentMenu(content);
+  const { generatePdf } = usePdfActions(documentId);
+
+  const openStep = (stepKey: WizardStepKey) => navigation.navigate('Wizard', { documentId, target: { stepKey } });
+
+  const quickActions = [
+    { label: 'Edit', icon: Pencil, onPress: edit.run },
+    {
+      label: 'Attachments',
+      icon: Paperclip,
+      count: content.attachments.length,
+      onPress: () => navigation.navigate('Attachments', { documentId }),
+    },
+    {
+      label: 'Duplicate',
+      icon: Copy,
+      onPress: () => navigation.navigate('NewDocument', { duplicateSourceId: documentId }),
+    },
+    { label: 'New revision', icon: GitBranch, onPress: revise.run },
+  ];
+
+  return (
+    <GradientScreen
+      header={
+        <GradientHeader
+          title={getDisplayTitle(document)}
+          subtitle={joinText([DOCUMENT_TYPE_LABELS[document.type], document.projectName])}
+          overline={
+            <>
+              <StatusBadge status={document.status} />
+              <AppText variant="captionStrong" color="onHeaderSecondary">
+                {document.ref}
+              </AppText>
+            </>
+          }
+          onBack={navigation.goBack}
+          action={
+            <IconButton icon={Ellipsis} variant="onHeader" accessibilityLabel="More actions" onPress={menu.run} />
+          }
+        />
+      }
+      footer={
+        <ActionBar>
+          <Button label="Generate PDF" variant="secondary" icon={FileDown} fill onPress={generatePdf.run} />
+          <Button
+            label="Share package"
+            icon={Share2}
+            fill
+            onPress={() => navigation.navigate('SharePackage', { documentId })}
+          />
+        </ActionBar>
+      }
+    >
+      <StatusNotice details={content} />
+      <QuickActions actions={quickActions} />
+      <NextActionCard details={content} />
+      <RiskSummaryCard hazards={content.hazards} onPress={() => openStep('risk')} />
+      <SignOffTimeline document={document} />
+      <VersionLinks details={content} />
+      <SectionLabel>Steps</SectionLabel>
+      <StepList content={content} onSelectStep={openStep} />
+    </GradientScreen>
+  );
+}
