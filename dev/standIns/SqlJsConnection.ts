@@ -4,7 +4,8 @@ import type { SqlConnection, SqlResult, SqlValue } from '@/platform/storage';
 
 /** Matches quoted text and comments as whole tokens, so that a `?` inside them is not a placeholder. */
 const TOKEN_PATTERN = /'[^']*'|"[^"]*"|--.*|\/\*[^]*?\*\/|\?/g;
-const CONNECTION_PRAGMA_PATTERN = /^\s*pragma\s+(foreign_keys|max_page_count)\s*=/i;
+const CONNECTION_PRAGMA_PATTERN = /^\s*pragma\s+(foreign_keys|max_page_count|temp_store)\s*=/i;
+const READ_ONLY_PATTERN = /^\s*(select\b|pragma\s+foreign_keys\s*$)/i;
 
 /** The native library accepts each of these mistakes without an error and gives a wrong result. */
 function assertValidCall(statement: Statement, sql: string, parameters: SqlValue[]): void {
@@ -50,7 +51,7 @@ export class SqlJsConnection implements SqlConnection {
 
     if (CONNECTION_PRAGMA_PATTERN.test(sql)) {
       if (!this.isInTransaction()) this.connectionPragmas.push(sql);
-    } else if (!/^\s*select\b/i.test(sql)) {
+    } else if (!READ_ONLY_PATTERN.test(sql)) {
       this.hasChanges = true;
     }
     return { rows, rowsAffected: this.database.getRowsModified() };

@@ -20,6 +20,8 @@ export class ConnectionDriver implements Driver, DatabaseConnection {
   private readonly connection: SqlConnection;
   private lastRelease: Promise<void> = Promise.resolve();
   private releaseMutex: (() => void) | undefined;
+  /** True after a failed ROLLBACK. No other statement may run until one succeeds, or it would see uncommitted rows. */
+  private needsRollback = false;
 
   constructor(connection: SqlConnection) {
     this.connection = connection;
@@ -47,6 +49,7 @@ export class ConnectionDriver implements Driver, DatabaseConnection {
   }
 
   async beginTransaction(): Promise<void> {
+    if (this.needsRollback) await this.rollbackTransaction();
     await this.execute('BEGIN IMMEDIATE');
   }
 
@@ -55,15 +58,18 @@ export class ConnectionDriver implements Driver, DatabaseConnection {
   }
 
   async rollbackTransaction(): Promise<void> {
+    this.needsRollback = true;
     try {
       await this.execute('ROLLBACK');
     } catch (error) {
       // SQLite rolls back by itself on a full disk. Throwing here would replace that error.
       if (!String(error).includes('no transaction is active')) throw error;
     }
+    this.needsRollback = false;
   }
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    if (this.needsRollback) await this.rollbackTransaction();
     const { rows, rowsAffected } = await this.execute(sql, parameters);
     decodeRows(rows);
     return { rows: rows as Row[], numAffectedRows: BigInt(rowsAffected) };
