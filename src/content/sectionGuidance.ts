@@ -31,7 +31,7 @@ export const SECTION_GUIDANCE: Record<SectionKey, SectionGuidance> = {
     ],
   },
   methodology: {
-    guidance: 'Describe the overall approach, then list the steps in order.',
+    guidance: 'List the steps in order, then describe the overall approach.',
     placeholder: 'e.g. Work runs from the north end, one bay at a time',
     suggestions: [
       'The steps are carried out in the order listed.',

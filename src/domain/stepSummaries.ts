@@ -2,6 +2,7 @@ import { getKeys } from './collections';
 import type { CalendarDate } from './dates';
 import { isIssued, type DocumentContent, type DocumentDetails } from './documents';
 import { filterHazards } from './hazards';
+import { getProjectDateErrors } from './projectDates';
 import { METHOD_SECTION_LABELS, type SectionKey } from './sections';
 import { formatCount, isBlank, splitLines } from './text';
 import type { WizardStepKey } from './wizardSteps';
@@ -22,7 +23,8 @@ const markForAttention = (text: string): StepSummary => ({ state: 'needsAttentio
 
 /** Describes the structured content that completes a section without its text. Null when there is none. */
 function describeSectionItems({ document, methodSteps, substances }: DocumentDetails, sectionKey: SectionKey) {
-  if (sectionKey === 'methodology' && methodSteps.length > 0) return formatCount(methodSteps.length, 'step');
+  const stepCount = methodSteps.filter((step) => !isBlank(step.description)).length;
+  if (sectionKey === 'methodology' && stepCount > 0) return formatCount(stepCount, 'step');
   if (sectionKey === 'substances' && substances.length > 0) return formatCount(substances.length, 'substance');
   if (sectionKey !== 'emergency') return null;
   // emergencyNumber is left out, because a new document takes it from the region.
@@ -41,7 +43,9 @@ export function getSectionSummary(details: DocumentDetails, sectionKey: SectionK
 
 function getProjectSummary({ document }: DocumentDetails): StepSummary {
   if (isBlank(document.title)) return markForAttention('No title');
-  return isBlank(document.projectName) ? markForAttention('No project name') : markComplete(document.projectName);
+  if (isBlank(document.projectName)) return markForAttention('No project name');
+  if (Object.values(getProjectDateErrors(document)).some(Boolean)) return markForAttention('Check the dates');
+  return markComplete(document.projectName);
 }
 
 function getWorkforceSummary({ crew }: DocumentDetails): StepSummary {

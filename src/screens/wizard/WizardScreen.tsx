@@ -40,7 +40,8 @@ function Wizard({ details, routeTarget }: WizardProps) {
   const editor = useDocumentEditor(documentId);
   const { position, goToTarget } = useWizardPosition(details.document, routeTarget);
   const { stepKey } = position;
-  const { Content, Footer, isEditableAfterDraft } = STEP_TABLE[stepKey];
+  const { Content, ReadOnlyContent = Content, Footer, isEditableAfterDraft } = STEP_TABLE[stepKey];
+  const StepContent = status === 'Draft' ? Content : ReadOnlyContent;
   const stepProps: StepProps = { details, editor, targetFieldKey: position.fieldKey, goToTarget };
 
   const selectStep = (selectedStepKey: WizardStepKey) => goToTarget({ stepKey: selectedStepKey });
@@ -60,7 +61,7 @@ function Wizard({ details, routeTarget }: WizardProps) {
     >
       {!isEditableAfterDraft && <ReadOnlyNotice status={status} />}
       <SaveFailureBanner />
-      <Content key={stepKey} {...stepProps} />
+      <StepContent key={stepKey} {...stepProps} />
     </Screen>
   );
 }

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { AutosaveTextField } from '@/components/autosave/AutosaveTextField';
+import { ListCard } from '@/components/common/Card';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import { SECTION_GUIDANCE } from '@/content/sectionGuidance';
+import { SECTION_LABELS, type SectionEntry } from '@/domain/sections';
+import { isBlank } from '@/domain/text';
+import type { DocumentEditor } from '@/hooks/documents/useDocumentEditor';
+import { useAutosave } from '@/hooks/useAutosave';
+
+import { SECTION_ICONS } from './sectionIcons';
+import { SuggestedLines } from './SuggestedLines';
+
+interface SectionEditorProps {
+  section: SectionEntry;
+  editor: DocumentEditor;
+  /** Names the text field when `children` come before it. */
+  textLabel?: string;
+  /** The section's structured fields, which "Not applicable" hides together with the text. */
+  children?: ReactNode;
+}
+
+export function SectionEditor({ section, editor, textLabel, children }: SectionEditorProps) {
+  const { sectionKey, body } = section;
+  const { guidance, placeholder } = SECTION_GUIDANCE[sectionKey];
+  const { value: isNotApplicable, commitValue } = useAutosave(editor.bindSection(section, 'notApplicable'));
+  return (
+    <>
+      <ListCard>
+        <ListRow title={guidance} leading={<IconTile icon={SECTION_ICONS[sectionKey]} />} />
+        <SwitchRow
+          title="Not applicable"
+          subtitle={isNotApplicable && !isBlank(body) ? 'Your text is kept, but not printed.' : undefined}
+          value={isNotApplicable}
+          onChange={commitValue}
+        />
+      </ListCard>
+      {!isNotApplicable && (
+        <>
+          {children}
+          <AutosaveTextField
+            multiline
+            label={textLabel ?? SECTION_LABELS[sectionKey]}
+            hideLabel={!textLabel}
+            placeholder={placeholder}
+            binding={editor.bindSection(section, 'body')}
+          />
+          <SuggestedLines section={section} editor={editor} />
+        </>
+      )}
+    </>
+  );
+}

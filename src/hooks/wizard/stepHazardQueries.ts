@@ -1,0 +1,18 @@
+import type { DocumentDetails } from '@/domain/documents';
+import { filterHazards, type HazardEntry } from '@/domain/hazards';
+import type { MethodStep } from '@/domain/sections';
+
+import { useHazards } from '../documents/documentQueries';
+
+const selectApplicable = (hazards: HazardEntry[]) => filterHazards(hazards, 'Applicable');
+
+export function useApplicableHazards(documentId: string) {
+  return useHazards(documentId, selectApplicable);
+}
+
+/** Returns the titles of the Applicable hazards that are linked to `step`. */
+export function useLinkedHazardTitles({ hazardLinks }: DocumentDetails, step: MethodStep): string[] {
+  const { data: hazards = [] } = useApplicableHazards(step.documentId);
+  const linkedIds = new Set(hazardLinks.filter((link) => link.methodStepId === step.id).map((link) => link.hazardId));
+  return hazards.filter((hazard) => linkedIds.has(hazard.id)).map((hazard) => hazard.title);
+}
