@@ -4,10 +4,10 @@ import { describeExpiry } from '@/domain/evidenceExpiry';
 
 test.each([
   [null, 'No expiry date'],
-  ['2027-01-09', 'Expired 9 Jan 2027'],
-  ['2027-01-10', 'Expires today'],
-  ['2027-01-11', 'Expires tomorrow'],
-  ['2027-02-09', 'Expires in 30 days'],
+  ['2027-01-09', 'on 9 Jan 2027'],
+  ['2027-01-10', 'today'],
+  ['2027-01-11', 'tomorrow'],
+  ['2027-02-09', 'in 30 days'],
   ['2027-02-10', 'Valid until 10 Feb 2027'],
 ])('describes the expiry date %s as "%s"', (expiresOn, expectedText) => {
   expect(describeExpiry(expiresOn, '2027-01-10', 'd MMM yyyy')).toBe(expectedText);

@@ -9,6 +9,7 @@ import { Button } from '@/components/common/Button';
 import { calculateFittedSize, type Size } from '@/domain/imageZoom';
 import { useZoomGesture } from '@/hooks/files/useZoomGesture';
 import type { RootNavigation } from '@/navigation/types';
+import { DARK_COLORS } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 /** Phones decode an image at its layout size, so it is laid out larger and scaled down to keep detail for zooming. */
@@ -66,7 +67,7 @@ export function ZoomableImage({ uri, size, accessibilityLabel }: ZoomableImagePr
 }
 
 const useStyles = createThemedStyles(({ colors, shadows, spacing }) => ({
-  container: { flex: 1, backgroundColor: colors.surfaceSunken },
+  container: { flex: 1, backgroundColor: DARK_COLORS.surfaceSunken },
   viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', pointerEvents: 'box-only' },
   image: { backgroundColor: colors.paper },
   button: { position: 'absolute', bottom: spacing.lg, alignSelf: 'center', boxShadow: shadows.control },

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { DateField } from '@/components/common/DateField';
-import { ExpiryBadge } from '@/components/common/ExpiryBadge';
 import { Field } from '@/components/common/Field';
 import { FormTextField } from '@/components/form/FormTextField';
 import { getKeys } from '@/domain/collections';
@@ -13,6 +12,8 @@ import type { EvidenceFormInput, EvidenceValues } from '@/domain/workforceForms'
 import { useCompany } from '@/hooks/useCompany';
 import { useToday } from '@/hooks/useToday';
 import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { ExpirySummary } from './ExpirySummary';
 
 const TITLE_EXAMPLES: Record<EvidenceKind, string> = {
   TradeCard: 'Skilled worker card',
@@ -35,7 +36,7 @@ export function EvidenceFields({ form: { control, setFocus, trigger } }: Evidenc
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: issuedOn } = useController({ control, name: 'issuedOn' });
   const { field: expiresOn, fieldState: expiryState } = useController({ control, name: 'expiresOn' });
-  const expiryStatus = getExpiryStatus(expiresOn.value, today);
+  const isDue = getExpiryStatus(expiresOn.value, today) !== 'valid';
 
   function getDateProps(field: typeof issuedOn | typeof expiresOn) {
     const changeDate = (date: CalendarDate | null) => {
@@ -84,11 +85,7 @@ export function EvidenceFields({ form: { control, setFocus, trigger } }: Evidenc
         placeholder="No expiry date"
         error={expiryState.error?.message}
       />
-      {expiryStatus !== 'valid' && !expiryState.error && (
-        <View style={styles.row}>
-          <ExpiryBadge status={expiryStatus} />
-        </View>
-      )}
+      {isDue && !expiryState.error && <ExpirySummary expiresOn={expiresOn.value} />}
     </>
   );
 }
