@@ -14,15 +14,16 @@ import { html, type Html, type HtmlValue } from './html';
 import { renderMarker } from './markers';
 import type { PrintInput } from './printInput';
 import { renderAttachmentRegister, renderPhotos } from './sections/attachments';
-import { renderPpe, renderSwms } from './sections/checklists';
 import { renderCommunicationRecord } from './sections/communicationRecord';
 import { renderCover } from './sections/cover';
 import { renderFrame } from './sections/frame';
 import { renderMethodStatement } from './sections/methodStatement';
 import { renderNotApplicable } from './sections/notApplicable';
+import { renderPpe } from './sections/ppe';
 import { hasRatedHazard, renderRatingKey, renderRiskMatrix } from './sections/riskKey';
 import { renderRiskTable } from './sections/riskTable';
 import { renderSubstances } from './sections/substances';
+import { renderSwms } from './sections/swms';
 import { renderWorkforce } from './sections/workforce';
 import { renderStylesheet } from './stylesheet';
 

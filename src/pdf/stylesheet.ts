@@ -23,7 +23,8 @@ html {
   -webkit-print-color-adjust: exact; print-color-adjust: exact;
 }
 .new-page { break-before: page }
-.continued { margin-top: 2.4em }
+.continued { margin-top: 2.2em }
+section { display: flow-root }
 .unbroken, .row, .facts, .step, .panels, .named-list { break-inside: avoid }
 .marker { width: 2px; height: 2px; vertical-align: middle }
 .anchor { height: 0 }
@@ -37,7 +38,7 @@ p { font-size: 0.95em; line-height: 1.48; padding-bottom: 0.45em }
 .text { white-space: pre-line }
 .bullet { padding-inline-start: 1em; text-indent: -1em; padding-bottom: 0.15em }
 .bullet::before { content: '•'; display: inline-block; width: 1em; text-indent: 0; color: var(--accent-text) }
-:not(.cell, .fact) > .bullet { font-size: 0.95em; padding-bottom: 0.35em }
+:not(.cell) > .bullet { font-size: 0.95em; padding-bottom: 0.35em }
 .note { font-size: 0.86em; font-weight: 400; color: var(--muted) }
 .caption { font-size: 0.75em; padding-top: 0.7em }
 .label { font-size: 0.76em; font-weight: 600; letter-spacing: 0.04em; text-transform: uppercase; color: var(--muted) }
@@ -56,7 +57,7 @@ const COMPONENT_RULES = `
 .approved { background: #d1fae5; color: #065f46 }
 .outlined { border: 0.12em solid; padding: 0.06em 0.5em }
 .ghs { border: 0.12em solid var(--red); background: #fff; padding: 0.06em 0.5em }
-.row { display: flex; font-size: 0.86em; border-bottom: var(--rule) }
+.row { display: flex; font-size: 0.86em; line-height: 1.3; border-bottom: var(--rule) }
 .cell { flex: none; padding: 0.6em 0.7em }
 .cell .note { padding-top: 0.2em }
 .cell .outlined { margin-top: 0.4em }
@@ -65,6 +66,7 @@ const COMPONENT_RULES = `
 .signing { min-height: 3.9em }
 .signing .cell { display: flex; align-items: center; padding-top: 0.2em; padding-bottom: 0.2em }
 .ruled .cell + .cell { border-left: var(--rule) }
+.declaration { padding-bottom: 0.9em }
 .blank-table + .blank-table { padding-top: 1.5em }
 .signature { display: flex; align-items: center }
 .signature svg {
@@ -136,12 +138,17 @@ nav {
 `;
 
 const CHAPTER_RULES = `
-.step { display: flex; font-size: 0.95em; padding: 0.35em 0 }
+.method-start { clear: both; padding-top: 0.8em; margin-top: 0.45em; border-top: var(--rule) }
+h1 + .method-start { margin-top: 0 }
+.method-start h2 { float: left; width: 23.5%; padding: 0 0 0.3em; font-size: 0.95em; line-height: 1.48 }
+.method-block { margin-left: 27% }
+.method-block p { padding-bottom: 0.3em }
+.step { display: flex; font-size: 0.95em; padding-bottom: 0.6em }
 .step-number {
   flex: none; width: 2.1em; height: 2.1em; line-height: 2.1; margin-right: 1em; border-radius: 50%; text-align: center;
   font-size: 0.82em; font-weight: 600; background: var(--accent); color: var(--on-accent);
 }
-.step-text { flex: 1; padding-top: 0.15em }
+.step-text { flex: 1; padding-top: 0.12em }
 .step-text .note { font-size: 0.8em; padding-top: 0.15em }
 .checks { display: flex; font-size: 0.86em }
 .check { display: flex; width: 33.33%; padding: 0.35em 1em 0.35em 0; color: var(--muted) }
@@ -151,6 +158,11 @@ const CHAPTER_RULES = `
 }
 .checked { color: var(--ink); font-weight: 600 }
 .checked .checkbox { background: var(--accent-text); border-color: var(--accent-text); color: #fff }
+.ppe-row { display: flex; font-size: 0.86em }
+.ppe-item { display: flex; align-items: center; width: 25%; padding: 0.35em 0.8em 0.35em 0; line-height: 1.25 }
+.ppe-item svg { flex: none; width: 3.5em; height: 3.5em; margin-right: 0.8em }
+.ppe-item circle { fill: #0a56a0 }
+.ppe-item path { fill: none; stroke: #fff; stroke-width: 1.8; stroke-linecap: round; stroke-linejoin: round }
 .substance { padding-top: 0.5em }
 .substance-name { display: flex; flex-wrap: wrap; align-items: center; padding: 0.5em 0.8em; font-size: 0.9em; background: var(--panel) }
 .substance-name .text { flex: auto; font-size: 1.08em }

@@ -1,7 +1,7 @@
 import { formatTimestamp } from '@/domain/dates';
 import type { Briefing } from '@/domain/signOff';
 
-import { prependHeading, renderSignature, renderSubsection, renderText, splitIntoRows } from '../blocks';
+import { renderSignature, renderSubsection, renderText, splitIntoRows } from '../blocks';
 import { html, type Html } from '../html';
 import { formatDate, type PrintInput } from '../printInput';
 import { renderTable, type Column } from '../table';
@@ -49,15 +49,15 @@ function renderBlankTables(input: PrintInput): Html[] {
 
 export function renderCommunicationRecord(input: PrintInput): Html[] {
   const { document, briefings } = input.content;
-  const declaration = html`<p>
+  const declaration = html`<p class="declaration">
     By signing, I confirm that I have been briefed on ${document.ref}, that I understand the hazards and controls, and
     that I will stop work and tell my supervisor if anything changes.
   </p>`;
   const blankTables = renderBlankTables(input);
-  return prependHeading(
-    declaration,
+  const tables =
     briefings.length > 0
       ? [...renderSigningTable(input, briefings), ...renderSubsection('Further briefings', blankTables)]
-      : blankTables,
-  );
+      : blankTables;
+  // One block, so that the sheet which is passed round for signing has the declaration on it.
+  return [html`${declaration}${tables}`];
 }

@@ -2,7 +2,7 @@ import { getKeys } from '@/domain/collections';
 import type { DocumentContent } from '@/domain/documents';
 import { METHOD_SECTION_LABELS, type SectionKey } from '@/domain/sections';
 
-import { prependHeading, renderFactRows, renderParagraphs, renderSubsection, renderText } from '../blocks';
+import { prependHeading, renderFactRows, renderParagraphs, renderText } from '../blocks';
 import { getPrintedSteps, type HazardGroup } from '../hazardGroups';
 import { html, type Html } from '../html';
 
@@ -45,8 +45,22 @@ function renderSectionBody(content: DocumentContent, sectionKey: SectionKey, haz
   return [...renderParagraphs(body), ...(sectionKey === 'methodology' ? renderSteps(content, hazardGroups) : [])];
 }
 
+/** Puts `title` in the left margin, beside the first of `blocks`. */
+function renderMethodSection(title: string, blocks: Html[]): Html[] {
+  const [firstBlock, ...otherBlocks] = blocks.map((block) => html`<div class="method-block">${block}</div>`);
+  return firstBlock
+    ? [
+        html`<div class="method-start unbroken">
+          <h2>${title}</h2>
+          ${firstBlock}
+        </div>`,
+        ...otherBlocks,
+      ]
+    : [];
+}
+
 export function renderMethodStatement(content: DocumentContent, hazardGroups: HazardGroup[]): Html[] {
   return getKeys(METHOD_SECTION_LABELS).flatMap((sectionKey) =>
-    renderSubsection(METHOD_SECTION_LABELS[sectionKey], renderSectionBody(content, sectionKey, hazardGroups)),
+    renderMethodSection(METHOD_SECTION_LABELS[sectionKey], renderSectionBody(content, sectionKey, hazardGroups)),
   );
 }

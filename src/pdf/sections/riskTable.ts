@@ -32,9 +32,9 @@ function renderControls({ controls, controlTypes, ppe }: HazardEntry): Html | nu
     .map((controlType) => CONTROL_TYPE_LABELS[controlType]);
   const notes = [
     typeLabels.length > 0 && `Control types: ${typeLabels.join(', ')}`,
-    ppe.length > 0 && `PPE: ${ppe.map((key) => PPE_LABELS[key]).join(', ')}`,
+    ppe.length > 0 && `Wear: ${ppe.map((key) => PPE_LABELS[key]).join(', ')}`,
   ];
-  return joinBlocks([renderBullets(controls), renderText(joinText(notes, '\n'), 'note')]);
+  return joinBlocks([renderBullets(controls), renderText(joinText(notes), 'note')]);
 }
 
 function renderAction(input: PrintInput, hazard: HazardEntry): Html | null {
@@ -48,27 +48,27 @@ function renderAction(input: PrintInput, hazard: HazardEntry): Html | null {
 
 function getColumns(input: PrintInput): Column<NumberedHazard>[] {
   return [
-    { heading: 'No.', width: 4.6, renderCell: ({ code }) => renderText(code, 'code') },
+    { heading: 'No.', width: 4.4, renderCell: ({ code }) => renderText(code, 'code') },
     {
       heading: 'Hazard and harm',
-      width: 18,
+      width: 15.4,
       renderCell: ({ title, harm }) => joinBlocks([renderText(title, 'strong'), renderText(harm, 'note')]),
     },
-    { heading: 'Who is at risk', width: 10, renderCell: ({ atRisk }) => renderText(atRisk.join('\n')) },
+    { heading: 'Who is at risk', width: 9.4, renderCell: ({ atRisk }) => renderText(atRisk.join('\n')) },
     {
       heading: 'Before controls',
-      width: 9.6,
+      width: 9.2,
       placeholder: 'Not rated',
       renderCell: (hazard) => renderRating(hazard.likelihood, hazard.severity),
     },
-    { heading: 'Controls', width: 35, renderCell: renderControls },
+    { heading: 'Controls', width: 40.4, renderCell: renderControls },
     {
       heading: 'After controls',
-      width: 9.6,
+      width: 9.2,
       placeholder: 'Not rated',
       renderCell: (hazard) => renderRating(hazard.residualLikelihood, hazard.residualSeverity),
     },
-    { heading: 'Further actions', width: 13.2, renderCell: (hazard) => renderAction(input, hazard) },
+    { heading: 'Further actions', width: 12, renderCell: (hazard) => renderAction(input, hazard) },
   ];
 }
 

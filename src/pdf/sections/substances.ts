@@ -2,7 +2,7 @@ import type { DocumentContent } from '@/domain/documents';
 import type { Attachment } from '@/domain/files';
 import { EXPOSURE_ROUTE_LABELS, GHS_CLASS_LABELS, type Substance } from '@/domain/substances';
 
-import { joinBlocks, renderBadge, renderBullets, renderFact, renderParagraphs, renderText } from '../blocks';
+import { joinBlocks, renderBadge, renderFact, renderParagraphs, renderText } from '../blocks';
 import { html, type Html } from '../html';
 
 function renderFacts(facts: (Html | null)[]): Html | null {
@@ -16,10 +16,7 @@ function renderSubstance(substance: Substance, attachments: Attachment[]): Html 
   const classes = joinBlocks(substance.ghsClasses.map((ghsClass) => renderBadge(GHS_CLASS_LABELS[ghsClass], 'ghs')));
   const rows = [
     [renderFact('Used for', renderText(substance.usage)), renderFact('Exposure routes', renderText(routes))],
-    [
-      renderFact('Controls', renderBullets(substance.controls)),
-      renderFact('First aid', renderText(substance.firstAid)),
-    ],
+    [renderFact('Controls', renderText(substance.controls)), renderFact('First aid', renderText(substance.firstAid))],
     [renderFact('Safety Data Sheet', renderText(dataSheet?.title ?? ''))],
   ];
   return html`

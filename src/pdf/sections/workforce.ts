@@ -17,7 +17,7 @@ function renderCrew({ content: { crew, document } }: PrintInput): Html[] {
       renderCell: ({ id, name }) =>
         joinBlocks([
           renderText(name, 'strong'),
-          id === document.supervisorWorkerId && renderText('Supervisor', 'note'),
+          id === document.supervisorWorkerId && renderText('Supervises this job', 'note'),
         ]),
     },
     { heading: 'Trade', width: 26, renderCell: ({ trade }) => renderText(trade) },

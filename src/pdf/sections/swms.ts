@@ -1,8 +1,7 @@
 import { getKeys } from '@/domain/collections';
 import type { SafetyDocument } from '@/domain/documents';
-import { PPE_LABELS } from '@/domain/ppe';
 import { HIGH_RISK_WORK_LABELS } from '@/domain/swms';
-import { isBlank, joinText } from '@/domain/text';
+import { joinText } from '@/domain/text';
 
 import { renderFactRows, renderSubsection, renderText, splitIntoRows } from '../blocks';
 import { html, type Html } from '../html';
@@ -19,12 +18,7 @@ function renderChecklist(items: { label: string; isChecked: boolean }[]): Html[]
       </div>`,
   );
   const rows = splitIntoRows(cells, CHECKLIST_COLUMN_COUNT).map((row) => html`<div class="checks">${row}</div>`);
-  return rows.length > 0 ? [html`<div class="unbroken">${rows}</div>`] : [];
-}
-
-export function renderPpe({ ppe, customPpe }: SafetyDocument): Html[] {
-  const labels = [...ppe.map((key) => PPE_LABELS[key]), ...customPpe.filter((label) => !isBlank(label))];
-  return renderChecklist(labels.map((label) => ({ label, isChecked: true })));
+  return [html`<div class="unbroken">${rows}</div>`];
 }
 
 /** Prints the whole list, as Safe Work Australia's template does, so that a reviewer sees what was ruled out. */
