@@ -63,10 +63,11 @@ const hermesRules = {
   ],
   'no-restricted-properties': [
     'error',
-    ...['toSorted', 'groupBy', 'fromAsync', 'toBase64', 'fromBase64'].map((property) => ({
+    ...['toSorted', 'fromAsync', 'toBase64', 'fromBase64'].map((property) => ({
       property,
       message: MISSING_IN_HERMES,
     })),
+    ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy', message: MISSING_IN_HERMES })),
   ],
   'no-restricted-syntax': [
     'error',
@@ -76,7 +77,7 @@ const hermesRules = {
     },
     {
       selector:
-        "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name!='next']",
+        "MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!='next']",
       message: 'Hermes does not implement iterator helpers. Spread the iterator into an array.',
     },
   ],
