@@ -18,16 +18,18 @@ interface ChipProps {
   /** A selected checkbox chip shows a tick in place of `icon`. */
   role?: 'button' | 'checkbox' | 'radio';
   disabled?: boolean;
+  accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, selected = false, count, icon, role = 'button', disabled }: ChipProps) {
+export function Chip(props: ChipProps) {
+  const { label, onPress, selected = false, count, icon, role = 'button', disabled, accessibilityLabel } = props;
   const styles = useStyles();
   const color = selected ? 'onPrimary' : 'textPrimary';
   const leadingIcon = selected && role === 'checkbox' ? Check : icon;
   return (
     <Touchable
       role={role}
-      aria-label={count === undefined ? label : `${label}, ${count}`}
+      aria-label={accessibilityLabel ?? (count === undefined ? label : `${label}, ${count}`)}
       {...(role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': selected })}
       disabled={disabled}
       hitSlop={4}

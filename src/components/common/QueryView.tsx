@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 
-interface QueryViewProps<Data> {
+export interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   /** Pads the loading state, for use directly inside `Screen`. */
   padded?: boolean;

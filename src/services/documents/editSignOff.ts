@@ -29,6 +29,19 @@ export function updateSignOffFields(
   });
 }
 
+/** Returns the name entered for `role`. Throws `RuleError` when it is blank. */
+export async function requireSignerName(database: Database, documentId: string, role: SignOffRole): Promise<string> {
+  const { label, nameField } = SIGN_OFF_ROLES[role];
+  const name = (await getDocument(database, documentId))[nameField];
+  if (isBlank(name)) {
+    throw new RuleError(
+      `Cannot sign with a blank ${nameField}`,
+      `Add the ${label.toLowerCase()}’s name before signing.`,
+    );
+  }
+  return name.trim();
+}
+
 /** Stores the signature under the name entered for `role`, and dates the role today unless it has a date. */
 export function signDocument(
   context: ServiceContext,
@@ -37,21 +50,16 @@ export function signDocument(
   signaturePath: string,
 ): Promise<void> {
   return writeDocument(context, documentId, async (transaction) => {
-    const { label, nameField, dateField } = SIGN_OFF_ROLES[role];
-    const { version, [nameField]: signerName, [dateField]: date } = await getDocument(transaction, documentId);
-    if (isBlank(signerName)) {
-      throw new RuleError(
-        `Cannot sign with a blank ${nameField}`,
-        `Add the ${label.toLowerCase()}’s name before signing.`,
-      );
-    }
+    const { dateField } = SIGN_OFF_ROLES[role];
+    const signerName = await requireSignerName(transaction, documentId, role);
+    const { version, [dateField]: date } = await getDocument(transaction, documentId);
     await transaction
       .insertInto('signatures')
       .orReplace()
       .values({
         documentId,
         role,
-        signerName: signerName.trim(),
+        signerName,
         signaturePath,
         signedAt: getTimestamp(context),
         version,

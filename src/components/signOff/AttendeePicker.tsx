@@ -1,0 +1,83 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useRef, useState } from 'react';
+
+import { Avatar } from '@/components/common/Avatar';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ListRow } from '@/components/common/ListRow';
+import { QueryView } from '@/components/common/QueryView';
+import { ScreenList } from '@/components/common/ScreenList';
+import { SearchField } from '@/components/common/SearchField';
+import { BottomSheet } from '@/components/overlay/BottomSheet';
+import { AddWorkerSheet } from '@/components/workforce/AddWorkerSheet';
+import type { Attendee } from '@/domain/briefings';
+import { useWorkerSummaries } from '@/hooks/workforce/workerQueries';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+interface AttendeePickerProps {
+  /** Called once the sheet has closed, with null when the user chose nobody. */
+  onClosed: (attendee: Attendee | null) => void;
+}
+
+/** Chooses any worker in the register. Opens when mounted. */
+export function AttendeePicker({ onClosed }: AttendeePickerProps) {
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const [isVisible, setIsVisible] = useState(true);
+  const [isAddingWorker, setIsAddingWorker] = useState(false);
+  const selectionRef = useRef<Attendee>(null);
+  const workers = useWorkerSummaries({ query, archived: false });
+
+  function selectWorker(worker: Attendee): void {
+    selectionRef.current = worker;
+    setIsVisible(false);
+  }
+
+  return (
+    <BottomSheet
+      visible={isVisible}
+      title="Choose an attendee"
+      layout="list"
+      onClose={() => setIsVisible(false)}
+      onClosed={() => onClosed(selectionRef.current)}
+      footer={
+        <Button label="Add worker" icon={UserPlus} variant="secondary" fill onPress={() => setIsAddingWorker(true)} />
+      }
+    >
+      <ScreenList
+        data={workers.data}
+        keyExtractor={(worker) => worker.id}
+        onEndReached={() => workers.hasNextPage && workers.fetchNextPage({ cancelRefetch: false })}
+        ListHeaderComponent={<SearchField value={query} onChangeText={setQuery} placeholder="Search the register" />}
+        ListHeaderComponentStyle={styles.search}
+        ListEmptyComponent={
+          <QueryView query={workers} padded={false}>
+            {() => (
+              <EmptyState compact icon={Users} title="No workers found" message="Add them to the register first." />
+            )}
+          </QueryView>
+        }
+        renderItem={({ item: worker }) => (
+          <ListRow
+            title={worker.name}
+            subtitle={worker.trade}
+            leading={<Avatar name={worker.name} size={40} />}
+            style={styles.row}
+            onPress={() => selectWorker(worker)}
+          />
+        )}
+      />
+      <AddWorkerSheet
+        visible={isAddingWorker}
+        onClose={() => setIsAddingWorker(false)}
+        onCreated={() => setQuery('')}
+      />
+    </BottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  search: { marginBottom: spacing.sm },
+  row: { marginHorizontal: -spacing.lg },
+}));

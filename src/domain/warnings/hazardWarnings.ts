@@ -1,0 +1,42 @@
+import type { Finding } from '../approval';
+import type { DocumentContent } from '../documents';
+import { filterHazards, type HazardEntry } from '../hazards';
+import { getInitialRating, getResidualRating, isResidualAboveInitial, RISK_BANDS } from '../risk';
+
+function findHazards(
+  content: DocumentContent,
+  problem: string,
+  hasProblem: (hazard: HazardEntry) => boolean,
+): Finding[] {
+  return filterHazards(content.hazards, 'Applicable')
+    .filter(hasProblem)
+    .map(({ id, title }) => ({ message: `“${title}” ${problem}.`, target: { stepKey: 'risk', hazardId: id } }));
+}
+
+export function findUnratedHazards(content: DocumentContent): Finding[] {
+  return findHazards(
+    content,
+    'is not fully rated',
+    (hazard) => getInitialRating(hazard) === null || getResidualRating(hazard) === null,
+  );
+}
+
+export function findRaisedResidualRatings(content: DocumentContent): Finding[] {
+  return findHazards(content, 'is rated higher after controls than before', isResidualAboveInitial);
+}
+
+export function findHighResidualRatings(content: DocumentContent): Finding[] {
+  return findHazards(
+    content,
+    'is still rated High or above after controls',
+    (hazard) => (getResidualRating(hazard) ?? 0) >= RISK_BANDS.high.minRating,
+  );
+}
+
+export function findPpeOnlyHazards(content: DocumentContent): Finding[] {
+  return findHazards(
+    content,
+    'has PPE as its only control',
+    ({ controlTypes }) => controlTypes.length === 1 && controlTypes[0] === 'ppe',
+  );
+}
