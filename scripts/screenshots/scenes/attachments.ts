@@ -2,11 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function openAttachments(page: Page, documentTitle: string): Promise<void> {
   await page.getByText(documentTitle).first().click();
@@ -21,9 +18,9 @@ export const scenes: Scene[] = [
   {
     name: 'draft',
     async run({ page, capture, setFaults }) {
-      await openAttachments(page, 'Flat roof repair');
+      await openAttachments(page, 'Gutter clearance');
       await page.getByRole('button', { name: 'Add files' }).waitFor();
-      await capture('attachments-list');
+      await capture('attachments-empty');
       await pressButton(page, 'Add files');
       await capture('attachments-category-sheet');
       await pressButton(page, /^PAT records/);
@@ -46,6 +43,7 @@ export const scenes: Scene[] = [
       await page.getByText('2 of 3 files not added').waitFor();
       await capture('attachments-rejected');
       await pressButton(page, 'OK');
+      await capture('attachments-list');
       await pressButton(page, /More actions for Certificat/);
       await capture('attachments-menu');
       await pressButton(page, 'Rename');
@@ -61,7 +59,7 @@ export const scenes: Scene[] = [
   {
     name: 'read-only',
     async run({ page, capture }) {
-      await openAttachments(page, 'Switchboard replacement');
+      await openAttachments(page, 'Flat roof repair');
       await page.getByText('Start a new revision to change its attachments').waitFor();
       await capture('attachments-read-only');
     },

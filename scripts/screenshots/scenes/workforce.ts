@@ -1,12 +1,9 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Wojciechowska';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 function openWorkforce(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'Workforce' }).click();

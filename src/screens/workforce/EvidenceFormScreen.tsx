@@ -11,7 +11,7 @@ import { Button } from '@/components/common/Button';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { IconButton } from '@/components/common/IconButton';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
-import { QueryView } from '@/components/common/QueryView';
+import { QueryScreen } from '@/components/common/QueryScreen';
 import { Screen } from '@/components/common/Screen';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { EvidenceFields } from '@/components/workforce/EvidenceFields';
@@ -30,15 +30,14 @@ import { useEditedEvidence } from '@/hooks/workforce/workerQueries';
 import type { RootNavigation, ScreenProps } from '@/navigation/types';
 import { createEvidence, deleteEvidence, updateEvidence } from '@/services/workforce/editEvidence';
 
-export function EvidenceFormScreen({ navigation, route }: ScreenProps<'EvidenceForm'>) {
+export function EvidenceFormScreen({ route }: ScreenProps<'EvidenceForm'>) {
   const { workerId, evidenceId } = route.params;
   const query = useEditedEvidence(workerId, evidenceId);
   const title = evidenceId ? 'Edit evidence' : 'Add evidence';
-  if (query.data) return <EvidenceForm title={title} {...query.data} />;
   return (
-    <Screen header={<NavigationHeader title={title} onBack={navigation.goBack} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title={title} query={query}>
+      {(data) => <EvidenceForm title={title} {...data} />}
+    </QueryScreen>
   );
 }
 

@@ -79,6 +79,7 @@ function WorkerProfile({ details }: { details: WorkerDetails }) {
           label="Share"
           accessibilityLabel="Share evidence"
           icon={Share}
+          fill
           variant="secondary"
           loading={shareEvidence.isRunning}
           onPress={shareEvidence.run}

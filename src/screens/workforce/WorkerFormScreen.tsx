@@ -6,7 +6,7 @@ import { ActionBar } from '@/components/common/ActionBar';
 import { Button } from '@/components/common/Button';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
-import { QueryView } from '@/components/common/QueryView';
+import { QueryScreen } from '@/components/common/QueryScreen';
 import { Screen } from '@/components/common/Screen';
 import { FormTextField } from '@/components/form/FormTextField';
 import { WorkerFields } from '@/components/workforce/WorkerFields';
@@ -20,14 +20,14 @@ import { useEditedWorker } from '@/hooks/workforce/workerQueries';
 import type { RootNavigation, ScreenProps } from '@/navigation/types';
 import { createWorker, updateWorker } from '@/services/workforce/editWorkers';
 
-export function WorkerFormScreen({ navigation, route }: ScreenProps<'WorkerForm'>) {
+export function WorkerFormScreen({ route }: ScreenProps<'WorkerForm'>) {
   const workerId = route.params?.workerId;
   const query = useEditedWorker(workerId);
-  if (!workerId || query.data) return <WorkerForm worker={query.data ?? null} />;
+  if (!workerId) return <WorkerForm worker={null} />;
   return (
-    <Screen header={<NavigationHeader title="Edit worker" onBack={navigation.goBack} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title="Edit worker" query={query}>
+      {(worker) => <WorkerForm worker={worker} />}
+    </QueryScreen>
   );
 }
 

@@ -115,7 +115,7 @@ export function WorkforceScreen() {
         if (workersQuery.hasNextPage && !workersQuery.isFetching) void workersQuery.fetchNextPage();
       }}
       emptyState={renderEmptyState()}
-      floatingButton={hasWorkers && <FloatingButton label="Add worker" onPress={openWorkerForm} />}
+      floatingButton={hasWorkers && !error && <FloatingButton label="Add worker" onPress={openWorkerForm} />}
     />
   );
 }
