@@ -134,3 +134,13 @@ export function getDisplayTitle({ title }: Pick<SafetyDocument, 'title'>): strin
 export function getPreviousVersion({ document, versions }: DocumentDetails): DocumentVersion | undefined {
   return versions.find(({ version }) => version < document.version);
 }
+
+/** The method steps that a reader sees: none that is blank, and none while their section is not applicable. */
+export function getVisibleSteps({ sections, methodSteps }: DocumentDetails): MethodStep[] {
+  return sections.methodology.notApplicable ? [] : methodSteps.filter(({ description }) => description.trim() !== '');
+}
+
+/** The substances that a reader sees: none while their section is not applicable. */
+export function getVisibleSubstances({ sections, substances }: DocumentDetails): Substance[] {
+  return sections.substances.notApplicable ? [] : substances;
+}

@@ -1,4 +1,4 @@
-import type { DocumentContent } from './documents';
+import { getVisibleSteps, getVisibleSubstances, type DocumentContent } from './documents';
 import { filterHazards, getHazardText } from './hazards';
 import type { SubstanceText } from './substances';
 import type { TemplateContent } from './templates';
@@ -11,9 +11,7 @@ function getSubstanceText({ product, usage, ghsClasses, exposureRoutes, controls
 /** Keeps how the job is done. Leaves out scores, people, files, site details and all that is marked not applicable. */
 export function buildTemplateContent(content: DocumentContent): TemplateContent {
   const { document, sections, hazardLinks } = content;
-  const steps = sections.methodology.notApplicable
-    ? []
-    : content.methodSteps.filter(({ description }) => !isBlank(description));
+  const steps = getVisibleSteps(content);
   const writtenSections = Object.values(sections).filter(({ body, notApplicable }) => !notApplicable && !isBlank(body));
 
   function getStepIndexes(hazardId: string): number[] {
@@ -33,7 +31,7 @@ export function buildTemplateContent(content: DocumentContent): TemplateContent 
     sections: Object.fromEntries(writtenSections.map(({ sectionKey, body }) => [sectionKey, body])),
     ppe: document.ppe,
     customPpe: document.customPpe,
-    substances: sections.substances.notApplicable ? [] : content.substances.map(getSubstanceText),
+    substances: getVisibleSubstances(content).map(getSubstanceText),
     // "Other" means nothing without its description, which is particular to the job.
     highRiskWork: document.highRiskWork.filter((key) => key !== 'other'),
   };

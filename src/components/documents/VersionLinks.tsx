@@ -23,7 +23,7 @@ export function VersionLinks({ details }: { details: DocumentDetails }) {
           subtitle={revisionNote}
           leading={<IconTile icon={GitCompare} tone="neutral" size={36} />}
           chevron
-          onPress={() => navigation.push('VersionComparison', { documentId })}
+          onPress={() => navigation.navigate('VersionComparison', { documentId })}
         />
       )}
       <ListRow

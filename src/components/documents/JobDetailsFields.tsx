@@ -1,0 +1,82 @@
+import { useController, type UseFormReturn } from 'react-hook-form';
+
+import { DateField } from '@/components/common/DateField';
+import { Field } from '@/components/common/Field';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { FormTextField } from '@/components/form/FormTextField';
+import { getKeys } from '@/domain/collections';
+import { DOCUMENT_TYPE_LABELS } from '@/domain/documents';
+import type { JobDetails } from '@/domain/drafts';
+import { useCompany } from '@/hooks/useCompany';
+
+const TYPE_OPTIONS = getKeys(DOCUMENT_TYPE_LABELS).map((type) => ({
+  value: type,
+  label: type,
+  accessibilityLabel: `${type}, ${DOCUMENT_TYPE_LABELS[type]}`,
+}));
+
+interface JobDetailsFieldsProps {
+  form: UseFormReturn<JobDetails>;
+  autoFocusProjectName: boolean;
+}
+
+export function JobDetailsFields({ form: { control, setFocus }, autoFocusProjectName }: JobDetailsFieldsProps) {
+  const { dateFormat } = useCompany();
+  const { field: type } = useController({ control, name: 'type' });
+  const { field: startDate, fieldState: startDateState } = useController({ control, name: 'startDate' });
+  return (
+    <>
+      <Field label="Type" hint={DOCUMENT_TYPE_LABELS[type.value]}>
+        <SegmentedControl
+          accessibilityLabel="Type"
+          options={TYPE_OPTIONS}
+          value={type.value}
+          onChange={type.onChange}
+        />
+      </Field>
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="e.g. Flat roof repair"
+        autoComplete="off"
+        onNext={() => setFocus('projectName')}
+      />
+      <FormTextField
+        control={control}
+        name="projectName"
+        label="Project name"
+        placeholder="e.g. Mill Lane Primary"
+        autoCapitalize="words"
+        autoComplete="off"
+        autoFocus={autoFocusProjectName}
+        onNext={() => setFocus('siteAddress')}
+      />
+      <FormTextField
+        control={control}
+        name="siteAddress"
+        label="Site address"
+        placeholder="e.g. 12 Mill Lane, Leeds"
+        autoCapitalize="words"
+        autoComplete="off"
+        onNext={() => setFocus('client')}
+      />
+      <FormTextField
+        control={control}
+        name="client"
+        label="Client"
+        placeholder="e.g. Northfield Academy Trust"
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <DateField
+        label="Start date"
+        value={startDate.value}
+        onChange={startDate.onChange}
+        dateFormat={dateFormat}
+        error={startDateState.error?.message}
+      />
+    </>
+  );
+}
