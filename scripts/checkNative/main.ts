@@ -47,7 +47,13 @@ async function checkPlatform(platform: NativePlatform, outputDirectory: string):
 async function checkNativeBuilds(): Promise<void> {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'sitemethod-native-'));
   try {
-    for (const platform of PLATFORMS) await checkPlatform(platform, outputDirectory);
+    for (const platform of PLATFORMS) {
+      // A failure on one platform must not hide the result of the other.
+      await checkPlatform(platform, outputDirectory).catch((error: unknown) => {
+        console.error(`${platform}: ${String(error)}`);
+        process.exitCode = 1;
+      });
+    }
   } finally {
     rmSync(outputDirectory, { recursive: true });
   }
