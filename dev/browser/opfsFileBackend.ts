@@ -2,6 +2,9 @@ import type { DirectoryEntry } from '@/platform/storage';
 
 import { getBaseName, getParentPath, type FileBackend } from '../standIns/FileBackend';
 
+/** OPFS records no time for a directory. Startup cleanup treats one from an earlier page load as stale. */
+const directoryCreationTimes = new Map<string, number>();
+
 async function getDirectoryHandle(path: string, create = false): Promise<FileSystemDirectoryHandle> {
   let handle = await navigator.storage.getDirectory();
   for (const name of path.split('/').slice(1)) handle = await handle.getDirectoryHandle(name, { create });
@@ -24,8 +27,9 @@ async function getEntry(path: string): Promise<DirectoryEntry | null> {
   } catch (error) {
     if (!(error instanceof DOMException)) throw error;
     if (error.name === 'NotFoundError') return null;
-    // OPFS records no time for a directory. Zero makes startup cleanup treat it as stale.
-    if (error.name === 'TypeMismatchError') return { name, isDirectory: true, sizeBytes: 0, modifiedAt: 0 };
+    if (error.name === 'TypeMismatchError') {
+      return { name, isDirectory: true, sizeBytes: 0, modifiedAt: directoryCreationTimes.get(path) ?? 0 };
+    }
     throw error;
   }
 }
@@ -51,6 +55,7 @@ export const opfsFileBackend: FileBackend = {
   },
   async createDirectory(path) {
     await getDirectoryHandle(path, true);
+    directoryCreationTimes.set(path, Date.now());
   },
   async readBytes(path, byteOffset, byteCount) {
     return new Uint8Array(await (await getFile(path)).slice(byteOffset, byteOffset + byteCount).arrayBuffer());

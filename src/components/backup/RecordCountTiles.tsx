@@ -25,7 +25,7 @@ export function RecordCountTiles({ summary }: RecordCountTilesProps) {
         ))}
       </View>
       <AppText variant="caption" color="textSecondary">
-        Plus your company details, logo, signatures and briefings.
+        Plus company details, signatures and briefings.
       </AppText>
     </Card>
   );

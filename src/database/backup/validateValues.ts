@@ -27,7 +27,7 @@ const PATH_NUMBER = String.raw`(?:[ ,]*-?\d+(?:\.\d+)?(?![\d.]))`;
 const PATH_SEGMENT = new RegExp(`[ML]${PATH_NUMBER}{2}|Q${PATH_NUMBER}{4}|C${PATH_NUMBER}{6}|Z| `, 'gi');
 
 /** Android's SVG renderer throws on malformed path data. */
-const signaturePath = z.string().refine((path) => /^M/i.test(path) && path.replace(PATH_SEGMENT, '') === '');
+const signaturePath = z.string().refine((path) => /^(M|$)/i.test(path) && path.replace(PATH_SEGMENT, '') === '');
 
 const integer = z.int();
 const texts = z.array(z.string());

@@ -57,7 +57,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
             <ListCard>
               <ListRow
                 title="Import a backup"
-                subtitle="See what it holds before anything is replaced."
+                subtitle="You review it before anything changes."
                 leading={<IconTile icon={ArchiveRestore} />}
                 chevron
                 onPress={chooseBackup.run}

@@ -1,0 +1,91 @@
+import type { Page } from 'playwright-core';
+
+import type { Scene } from '../Scene';
+
+/** The browser's file system is slow for a backup's many small files. */
+const BACKUP_TIMEOUT_MS = 120_000;
+const REMINDER_DELAY_MS = 45 * 24 * 60 * 60 * 1000;
+
+function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function openBackupScreen(page: Page): Promise<void> {
+  page.setDefaultTimeout(BACKUP_TIMEOUT_MS);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await clickButton(page, /Backup and restore/);
+  await page.getByRole('button', { name: 'Export backup' }).waitFor();
+}
+
+/** Returns the path of the downloaded backup. */
+async function saveBackup(page: Page): Promise<string> {
+  const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, /Save to files/)]);
+  await page.getByText('Backup saved').waitFor();
+  return download.path();
+}
+
+async function chooseBackup(page: Page, file: string | { name: string; mimeType: string; buffer: Buffer }) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, /Import a backup/)]);
+  await chooser.setFiles(file);
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'export-and-import',
+    async run({ page, capture }) {
+      await openBackupScreen(page);
+      await page.getByText('Not backed up yet').waitFor();
+      await capture('backup-never-exported');
+      await clickButton(page, 'Export backup');
+      await page.getByText('Backup ready').waitFor();
+      await capture('backup-ready');
+      const backupPath = await saveBackup(page);
+      await capture('backup-saved');
+      await chooseBackup(page, backupPath);
+      await page.getByRole('button', { name: 'Replace all data' }).waitFor();
+      await page.getByText('Backup saved').waitFor({ state: 'hidden' });
+      await capture('backup-review');
+      await clickButton(page, 'Replace all data');
+      await page.getByText('Replace all data?').waitFor();
+      await capture('backup-confirmation');
+      await clickButton(page, 'Replace');
+      await page.getByText('Backup restored').waitFor();
+    },
+  },
+  {
+    name: 'empty',
+    data: 'empty',
+    async run({ page, capture, setFaults }) {
+      await openBackupScreen(page);
+      await page.getByText('No changes to back up').waitFor();
+      await capture('backup-empty');
+      await chooseBackup(page, { name: 'notes.zip', mimeType: 'application/zip', buffer: Buffer.from('Notes') });
+      await page.getByText('This file is not a ZIP file').waitFor();
+      await capture('backup-rejected');
+      await clickButton(page, 'OK');
+      await setFaults(['slowFiles']);
+      await clickButton(page, 'Export backup');
+      await page.getByText('Making the backup').waitFor();
+      await capture('backup-progress');
+    },
+  },
+  {
+    name: 'reminder',
+    async run({ page, capture }) {
+      await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + REMINDER_DELAY_MS);
+      await page.reload();
+      await page.getByText('Time to back up').waitFor();
+      await capture('backup-reminder');
+    },
+  },
+  {
+    name: 'recovery-copy',
+    faults: ['startupFailure'],
+    async run({ page, capture }) {
+      page.setDefaultTimeout(BACKUP_TIMEOUT_MS);
+      await clickButton(page, /Save a copy of my data/);
+      await page.getByText('Copy saved').waitFor();
+      await capture('backup-recovery-copy-saved');
+    },
+  },
+];
