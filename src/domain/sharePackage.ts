@@ -90,8 +90,13 @@ export function groupAttachments({ attachments }: PackageSource) {
   })).filter((group) => group.attachments.length > 0);
 }
 
-export function getSelectedEvidence({ evidenceIds }: PackageSelection, { evidence }: PackageSource): EvidenceItem[] {
-  return evidence.filter(({ id }) => evidenceIds.includes(id));
+/** Returns the linked evidence with each worker's items together, in crew order. */
+export function orderEvidenceByWorker({ crew, evidence }: PackageSource): EvidenceItem[] {
+  return crew.flatMap((member) => evidence.filter(({ workerId }) => workerId === member.id));
+}
+
+function getSelectedEvidence({ evidenceIds }: PackageSelection, source: PackageSource): EvidenceItem[] {
+  return orderEvidenceByWorker(source).filter(({ id }) => evidenceIds.includes(id));
 }
 
 export function getWorkerName({ workerId }: EvidenceItem, { crew }: PackageSource): string | undefined {

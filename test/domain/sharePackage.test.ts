@@ -40,6 +40,22 @@ describe('built-in presets', () => {
   });
 });
 
+test('keeps the evidence of each worker together', () => {
+  const source = buildSource({
+    crew: [buildCrewMember(), buildCrewMember({ id: 'worker-2', name: 'Lee Marsh' })],
+    evidence: [
+      buildEvidence({ id: 'a', title: 'A' }),
+      buildEvidence({ id: 'b', title: 'B', workerId: 'worker-2' }),
+      buildEvidence({ id: 'c', title: 'C' }),
+    ],
+    attachments: [],
+  });
+
+  const titles = getSelectedFiles(applyPreset(FULL_PRESET, source), source).map(({ title }) => title);
+
+  expect(titles).toEqual(['Dana Okafor - A', 'Dana Okafor - C', 'Lee Marsh - B']);
+});
+
 describe('createPresetRule', () => {
   test('leaves out a category that had no checkbox', () => {
     const source = buildSource({ attachments: [buildAttachment({ category: 'SDS' })] });

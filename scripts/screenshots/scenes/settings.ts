@@ -1,11 +1,8 @@
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 
+import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).click();
-}
 
 async function openSettings(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -52,7 +49,7 @@ export const scenes: Scene[] = [
         ['Date format', 'settings-date-format'],
         ['Paper size', 'settings-paper-size'],
       ] as const) {
-        await pressButton(page, rowName);
+        await pressButton(page, new RegExp(`^${rowName}`));
         await capture(captureName);
         await pressButton(page, 'Close');
       }

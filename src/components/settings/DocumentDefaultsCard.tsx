@@ -16,6 +16,7 @@ import { joinText } from '@/domain/text';
 import { useAction } from '@/hooks/useAction';
 import { useCompany } from '@/hooks/useCompany';
 import { useRunService } from '@/hooks/useRunService';
+import { useShowError } from '@/hooks/useShowError';
 import { useToday } from '@/hooks/useToday';
 import { updateCompany, type CompanyFields } from '@/services/settings/editCompany';
 
@@ -50,6 +51,7 @@ export function DocumentDefaultsCard() {
   const company = useCompany();
   const today = useToday();
   const { selectOption, showToast } = useOverlay();
+  const showError = useShowError();
   const runService = useRunService();
   const [isPrefixSheetOpen, setIsPrefixSheetOpen] = useState(false);
   const changeSetting = useAction('Could not change the setting', (change: () => Promise<void>) => change());
@@ -77,7 +79,10 @@ export function DocumentDefaultsCard() {
     const undoChange = () => runService(updateCompany, { region: company.region, defaultType, dateFormat, paperSize });
     showToast({
       message: `Defaults changed: ${describeRegion(region, today)}`,
-      action: { label: 'Undo', onPress: () => changeSetting.run(undoChange) },
+      action: {
+        label: 'Undo',
+        onPress: () => void undoChange().catch((error: unknown) => showError('Could not undo', error)),
+      },
     });
   }
 

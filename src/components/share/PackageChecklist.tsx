@@ -4,6 +4,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/common/Button';
 import { CardSegment, ListCard } from '@/components/common/Card';
 import { CheckboxRow } from '@/components/common/Checkbox';
 import { ExpiryBadge } from '@/components/common/ExpiryBadge';
@@ -15,7 +16,13 @@ import { StatusBadge } from '@/components/common/StatusBadge';
 import { toggleItem } from '@/domain/collections';
 import type { DocumentDetails } from '@/domain/documents';
 import { ATTACHMENT_CATEGORY_LABELS, formatFileSize } from '@/domain/files';
-import { getWorkerName, groupAttachments, sumSizeBytes, type PackageSelection } from '@/domain/sharePackage';
+import {
+  getWorkerName,
+  groupAttachments,
+  orderEvidenceByWorker,
+  sumSizeBytes,
+  type PackageSelection,
+} from '@/domain/sharePackage';
 import { formatCount, joinText } from '@/domain/text';
 import { getExpiryStatus } from '@/domain/workforce';
 import { useToday } from '@/hooks/useToday';
@@ -37,7 +44,8 @@ interface PackageChecklistProps extends SelectionProps {
 /** The evidence rows are the list's items, because only they are unbounded. */
 export function PackageChecklist({ pdfDescription, header, footer, ...selectionProps }: PackageChecklistProps) {
   const { details, selection, onChange } = selectionProps;
-  const { document, evidence } = details;
+  const { document } = details;
+  const evidence = orderEvidenceByWorker(details);
   const styles = useStyles();
   const today = useToday();
   return (
@@ -68,7 +76,7 @@ export function PackageChecklist({ pdfDescription, header, footer, ...selectionP
               onChange={(includePdf) => onChange({ ...selection, includePdf })}
             />
           </ListCard>
-          <SectionLabel>Evidence</SectionLabel>
+          <EvidenceHeading {...selectionProps} />
         </View>
       }
       ListFooterComponent={
@@ -83,6 +91,26 @@ export function PackageChecklist({ pdfDescription, header, footer, ...selectionP
         </View>
       }
     />
+  );
+}
+
+function EvidenceHeading({ details: { evidence }, selection, onChange }: SelectionProps) {
+  const styles = useStyles();
+  const isAllSelected = evidence.every(({ id }) => selection.evidenceIds.includes(id));
+  return (
+    <View style={styles.heading}>
+      <SectionLabel>Evidence</SectionLabel>
+      {evidence.length > 2 && (
+        <Button
+          label={isAllSelected ? 'Clear all' : 'Select all'}
+          accessibilityLabel={isAllSelected ? 'Clear all evidence' : 'Select all evidence'}
+          variant="text"
+          size="small"
+          style={styles.headingButton}
+          onPress={() => onChange({ ...selection, evidenceIds: isAllSelected ? [] : evidence.map(({ id }) => id) })}
+        />
+      )}
+    </View>
   );
 }
 
@@ -139,5 +167,13 @@ function NoAttachmentsCard({ details: { document } }: Pick<SelectionProps, 'deta
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -spacing.md,
+    minHeight: 44,
+  },
+  headingButton: { marginVertical: spacing.xs, marginRight: -spacing.sm },
   footer: { gap: spacing.md, paddingTop: spacing.md },
 }));

@@ -6,6 +6,7 @@ import type { DocumentDetails } from '@/domain/documents';
 import { rejectOnAbort, startStage, type ProgressOptions } from '@/services/pdf/progress';
 import { exportDocumentPdf } from '@/services/share/exportDocumentPdf';
 
+import { useCompany } from '../useCompany';
 import { useSaveQueue } from '../useSaveQueue';
 import { useServiceContext } from '../useServiceContext';
 import { useToday } from '../useToday';
@@ -23,7 +24,7 @@ export function usePackagePdf(details: DocumentDetails) {
   const documentId = details.document.id;
   // The key changes with the printed content, hazards included through updatedAt, so no other write prints it again.
   const pdfQuery = queryOptions({
-    queryKey: ['packagePdf', details, useToday()],
+    queryKey: ['packagePdf', details, useCompany(), useToday()],
     queryFn: ({ signal }) => saveQueue.flush().then(() => exportDocumentPdf(context, documentId, { signal })),
     staleTime: 'static',
   });

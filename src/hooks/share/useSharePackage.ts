@@ -26,7 +26,7 @@ export function useSharePackage(
 
   async function confirmUnappendedFiles({ unappendedFiles }: SharePackage): Promise<boolean> {
     if (unappendedFiles.length === 0) return true;
-    const descriptions = unappendedFiles.map(({ title, reason }) => `${title} (${SKIP_REASON_LABELS[reason]})`);
+    const descriptions = unappendedFiles.map(({ title, reason }) => `${title}. ${SKIP_REASON_LABELS[reason]}.`);
     return confirm({
       title: `${formatCount(unappendedFiles.length, 'file')} will be sent separately`,
       message: `Not added to the PDF:\n${formatFileList(descriptions)}`,
