@@ -17,13 +17,18 @@ export function listHazardTemplates(database: Database): Promise<HazardTemplate[
   return selectHazardTemplates(database).execute();
 }
 
+export async function findHazardTemplate(database: Database, id: string): Promise<HazardTemplate | null> {
+  return (await selectHazardTemplates(database).where('id', '=', id).executeTakeFirst()) ?? null;
+}
+
 /** Returns the visible library hazards that `documentId` does not have yet. */
 export function listMissingPrompts(database: Database, documentId: string): Promise<HazardTemplate[]> {
-  const usedTemplateIds = database
-    .selectFrom('hazardEntries')
-    .select((expression) => expression.fn.coalesce('templateId', 'id').as('id'))
-    .where('documentId', '=', documentId);
-  return selectHazardTemplates(database).where('hidden', '=', false).where('id', 'not in', usedTemplateIds).execute();
+  const entries = database.selectFrom('hazardEntries').where('documentId', '=', documentId);
+  return selectHazardTemplates(database)
+    .where('hidden', '=', false)
+    .where('id', 'not in', entries.select('id'))
+    .where('id', 'not in', entries.select('templateId').where('templateId', 'is not', null))
+    .execute();
 }
 
 /** Makes the built-in rows equal to `templates`, except for `hidden`. Writes nothing when they already are. */

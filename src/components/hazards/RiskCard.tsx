@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { RiskBadge } from '@/components/common/RiskBadge';
+import { calculateRiskRating, LIKELIHOOD_LABELS, SEVERITY_LABELS, type RiskScore } from '@/domain/risk';
+import { joinText } from '@/domain/text';
+import { useAutosave, type FieldBinding } from '@/hooks/useAutosave';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+
+import { RiskMatrix } from './RiskMatrix';
+import { ScoreSlider } from './ScoreSlider';
+
+type RiskStage = 'before controls' | 'after controls';
+
+interface RiskCardProps {
+  stage: RiskStage;
+  likelihood: RiskScore | null;
+  severity: RiskScore | null;
+  /** The inputs. Without them, the card states the scores in words. */
+  children?: ReactNode;
+}
+
+export function RiskCard({ stage, likelihood, severity, children }: RiskCardProps) {
+  const styles = useStyles();
+  const scoreText = joinText(
+    [
+      likelihood !== null && `Likelihood: ${likelihood} ${LIKELIHOOD_LABELS[likelihood]}`,
+      severity !== null && `Severity: ${severity} ${SEVERITY_LABELS[severity]}`,
+    ],
+    '\n',
+  );
+  return (
+    <Card style={children ? styles.editableCard : undefined}>
+      <View style={styles.readout}>
+        <View style={styles.summary}>
+          <AppText role="heading" variant="heading">
+            Risk {stage}
+          </AppText>
+          <View aria-live="polite">
+            <RiskBadge rating={calculateRiskRating(likelihood, severity)} />
+          </View>
+          <AppText variant="caption" color="textSecondary">
+            {children ? 'Likelihood × severity' : scoreText}
+          </AppText>
+        </View>
+        <RiskMatrix likelihood={likelihood} severity={severity} />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+interface EditableRiskCardProps {
+  stage: RiskStage;
+  likelihoodBinding: FieldBinding<RiskScore | null>;
+  severityBinding: FieldBinding<RiskScore | null>;
+}
+
+export function EditableRiskCard({ stage, likelihoodBinding, severityBinding }: EditableRiskCardProps) {
+  const likelihood = useAutosave(likelihoodBinding);
+  const severity = useAutosave(severityBinding);
+  return (
+    <RiskCard stage={stage} likelihood={likelihood.value} severity={severity.value}>
+      <ScoreSlider
+        label="Likelihood"
+        accessibilityLabel={`Likelihood ${stage}`}
+        scoreLabels={LIKELIHOOD_LABELS}
+        score={likelihood.value}
+        onChange={likelihood.commitValue}
+      />
+      <ScoreSlider
+        label="Severity"
+        accessibilityLabel={`Severity ${stage}`}
+        scoreLabels={SEVERITY_LABELS}
+        score={severity.value}
+        onChange={severity.commitValue}
+      />
+    </RiskCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  editableCard: { gap: spacing.sm, paddingBottom: spacing.sm },
+  readout: { flexDirection: 'row', gap: spacing.md },
+  summary: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+}));

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+
+import { SaveFailureBanner } from '@/components/autosave/SaveFailureBanner';
+import { ActionBar } from '@/components/common/ActionBar';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { FormScrollView } from '@/components/common/FormScrollView';
+import { IconButton } from '@/components/common/IconButton';
+import { NavigationHeader } from '@/components/common/NavigationHeader';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { EditableHazard } from '@/components/hazards/EditableHazard';
+import { ReadOnlyHazard } from '@/components/hazards/ReadOnlyHazard';
+import type { DocumentContent } from '@/domain/documents';
+import type { HazardEntry } from '@/domain/hazards';
+import { getEditorPosition } from '@/domain/riskListView';
+import { useDocumentContent } from '@/hooks/documents/documentQueries';
+import { useDocumentEditor } from '@/hooks/documents/useDocumentEditor';
+import { useHazardMenu } from '@/hooks/hazards/useHazardMenu';
+import { useSaveFailure, useSaveStatusLabel } from '@/hooks/useSaveQueue';
+import type { ScreenProps } from '@/navigation/types';
+
+export function HazardEditorScreen({ navigation, route }: ScreenProps<'HazardEditor'>) {
+  const { documentId, hazardId } = route.params;
+  const query = useDocumentContent(documentId);
+  const hazard = query.data?.hazards.find(({ id }) => id === hazardId);
+  if (query.data && hazard) return <HazardEditor content={query.data} hazard={hazard} />;
+  return (
+    <Screen header={<NavigationHeader title="Hazard" onBack={navigation.goBack} />}>
+      <QueryView query={query}>
+        {() => <EmptyState icon={SearchX} title="Hazard not found" message="It is no longer in this document." />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function HazardEditor({ content, hazard }: { content: DocumentContent; hazard: HazardEntry }) {
+  const navigation = useNavigation<ScreenProps<'HazardEditor'>['navigation']>();
+  const editor = useDocumentEditor(hazard.documentId);
+  const saveStatusLabel = useSaveStatusLabel();
+  const hasSaveFailure = useSaveFailure() !== null;
+  const isDraft = content.document.status === 'Draft';
+  const { index, hazardCount, nextHazardId } = getEditorPosition(content.hazards, hazard.id);
+  const positionLabel = `Hazard ${index + 1} of ${hazardCount}`;
+  const HazardView = isDraft ? EditableHazard : ReadOnlyHazard;
+  useAnnouncement(`${positionLabel}, ${hazard.title}`);
+
+  // Dragging a slider to the right is also the iOS back swipe.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isDraft }), [isDraft, navigation]);
+
+  function openHazard(hazardId: string): void {
+    Keyboard.dismiss();
+    navigation.setParams({ hazardId });
+  }
+
+  function closeEditor(): void {
+    // A second tap must not also close the screen below.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const openNextHazard = () => (nextHazardId === null ? closeEditor() : openHazard(nextHazardId));
+  const menu = useHazardMenu(hazard, { onOpenHazard: openHazard, onLeave: openNextHazard });
+
+  return (
+    <Screen
+      header={
+        <NavigationHeader
+          title={hazard.title}
+          subtitle={`${positionLabel} · ${isDraft || hasSaveFailure ? saveStatusLabel : 'Read-only'}`}
+          onBack={closeEditor}
+          action={isDraft && <IconButton icon={Ellipsis} accessibilityLabel="Hazard actions" onPress={menu.run} />}
+        />
+      }
+      footer={
+        <ActionBar>
+          {nextHazardId === null ? (
+            <Button label="Done" fill onPress={closeEditor} />
+          ) : (
+            <>
+              <Button label="Done" variant="secondary" onPress={closeEditor} />
+              <Button label="Next hazard" icon={ArrowRight} iconPosition="right" fill onPress={openNextHazard} />
+            </>
+          )}
+        </ActionBar>
+      }
+    >
+      <SaveFailureBanner />
+      {/* The key starts each hazard at the top, with its optional parts collapsed. */}
+      <FormScrollView key={hazard.id} bottomInset={false}>
+        <HazardView hazard={hazard} details={content} editor={editor} />
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { Controller, useForm } from 'react-hook-form';
+
+import { ActionBar } from '@/components/common/ActionBar';
+import { Button } from '@/components/common/Button';
+import { ChipGroup } from '@/components/common/Chip';
+import { Field } from '@/components/common/Field';
+import { FormScrollView } from '@/components/common/FormScrollView';
+import { NavigationHeader } from '@/components/common/NavigationHeader';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { FormTextField } from '@/components/form/FormTextField';
+import { HazardFormFields } from '@/components/hazards/HazardFormFields';
+import { useOverlay } from '@/components/overlay/useOverlay';
+import { getKeys } from '@/domain/collections';
+import { EMPTY_HAZARD_TEXT } from '@/domain/defaults';
+import { hazardFormSchema } from '@/domain/hazardForm';
+import { CONTROL_TYPE_LABELS, getHazardText, type HazardText } from '@/domain/hazards';
+import { PPE_LABELS } from '@/domain/ppe';
+import { useHazardTemplate } from '@/hooks/hazards/hazardQueries';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useRunService } from '@/hooks/useRunService';
+import type { RootNavigation, ScreenProps } from '@/navigation/types';
+import { saveCustomHazard } from '@/services/hazards/editLibrary';
+
+const CONTROL_TYPE_OPTIONS = getKeys(CONTROL_TYPE_LABELS).map((value) => ({
+  value,
+  label: CONTROL_TYPE_LABELS[value],
+}));
+const PPE_OPTIONS = getKeys(PPE_LABELS).map((value) => ({ value, label: PPE_LABELS[value] }));
+
+export function LibraryHazardFormScreen({ navigation, route }: ScreenProps<'LibraryHazardForm'>) {
+  const { templateId, copySourceId } = route.params ?? {};
+  const sourceId = templateId ?? copySourceId;
+  const query = useHazardTemplate(sourceId);
+  if (sourceId === undefined) return <LibraryHazardForm templateId={null} initialText={EMPTY_HAZARD_TEXT} />;
+  if (query.data) {
+    const text = getHazardText(query.data);
+    const title = copySourceId === undefined ? text.title : `${text.title} (copy)`;
+    return <LibraryHazardForm templateId={templateId ?? null} initialText={{ ...text, title }} />;
+  }
+  return (
+    <Screen header={<NavigationHeader title="Custom hazard" onBack={navigation.goBack} />}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+interface LibraryHazardFormProps {
+  /** Null adds a hazard. */
+  templateId: string | null;
+  initialText: HazardText;
+}
+
+function LibraryHazardForm({ templateId, initialText }: LibraryHazardFormProps) {
+  const navigation = useNavigation<RootNavigation>();
+  const runService = useRunService();
+  const { showToast } = useOverlay();
+  const form = useForm<HazardText>({ resolver: zodResolver(hazardFormSchema), defaultValues: initialText });
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+
+  async function saveHazard(text: HazardText): Promise<void> {
+    const savedId = await runService(saveCustomHazard, templateId, text);
+    markSaved();
+    showToast({ message: 'Saved to your hazard library' });
+    // Returns to the detail screen when there is one, and otherwise replaces this form with it.
+    navigation.popTo('LibraryHazardDetail', { templateId: savedId });
+  }
+
+  const save = useAction('Could not save the hazard', () => form.handleSubmit(saveHazard)());
+
+  return (
+    <Screen
+      header={<NavigationHeader title={templateId ? 'Edit hazard' : 'New custom hazard'} onBack={navigation.goBack} />}
+      footer={
+        <ActionBar>
+          <Button label="Save hazard" fill loading={save.isRunning} onPress={save.run} />
+        </ActionBar>
+      }
+    >
+      <FormScrollView bottomInset={false}>
+        <HazardFormFields form={form} autoFocus={initialText.title === ''} />
+        <SectionLabel>Optional</SectionLabel>
+        <Field label="Control types">
+          <Controller
+            control={form.control}
+            name="controlTypes"
+            render={({ field }) => (
+              <ChipGroup options={CONTROL_TYPE_OPTIONS} values={field.value} onChange={field.onChange} />
+            )}
+          />
+        </Field>
+        <Field label="PPE" hint="Ticked in a document when this hazard applies.">
+          <Controller
+            control={form.control}
+            name="ppe"
+            render={({ field }) => <ChipGroup options={PPE_OPTIONS} values={field.value} onChange={field.onChange} />}
+          />
+        </Field>
+        <FormTextField
+          control={form.control}
+          name="synonyms"
+          label="Search words"
+          placeholder="e.g. seagull birds nest"
+          hint="Other words that should find this hazard."
+          autoCapitalize="none"
+          returnKeyType="done"
+        />
+      </FormScrollView>
+    </Screen>
+  );
+}
