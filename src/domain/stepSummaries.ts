@@ -38,7 +38,9 @@ export function getSectionSummary(details: DocumentDetails, sectionKey: SectionK
   if (notApplicable) return markComplete('Not applicable');
   const itemsText = describeSectionItems(details, sectionKey);
   if (itemsText) return markComplete(itemsText);
-  return isBlank(body) ? NOT_STARTED : markComplete(formatCount(splitLines(body).length, 'item'));
+  const lineCount = splitLines(body).length;
+  if (lineCount === 0) return NOT_STARTED;
+  return markComplete(lineCount === 1 ? 'Filled in' : `${lineCount} items`);
 }
 
 function getProjectSummary({ document }: DocumentDetails): StepSummary {

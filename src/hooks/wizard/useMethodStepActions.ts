@@ -31,7 +31,9 @@ export function useMethodStepActions(documentId: string, editor: DocumentEditor,
     queryClient.getQueryData(getDetailsQuery(database, documentId).queryKey)?.methodSteps ?? [];
 
   const add = useAction('Could not add a step', async () => {
-    await editor.runEdit(addMethodSteps, documentId, ['']);
+    await flush();
+    // An empty last step is reopened, so that repeated taps leave no more of them.
+    if (getStoredSteps().at(-1)?.description !== '') await editor.runEdit(addMethodSteps, documentId, ['']);
     setOpenStepId(getStoredSteps().at(-1)?.id);
   });
 

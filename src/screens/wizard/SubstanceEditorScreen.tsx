@@ -9,7 +9,7 @@ import { Button } from '@/components/common/Button';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { IconButton } from '@/components/common/IconButton';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
-import { QueryView } from '@/components/common/QueryView';
+import { QueryScreen } from '@/components/common/QueryScreen';
 import { Screen } from '@/components/common/Screen';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { SubstanceFields } from '@/components/wizard/sections/SubstanceFields';
@@ -25,14 +25,12 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { RootNavigation, ScreenProps } from '@/navigation/types';
 import { addSubstance, deleteSubstance, updateSubstance } from '@/services/documents/editSubstances';
 
-export function SubstanceEditorScreen({ navigation, route }: ScreenProps<'SubstanceEditor'>) {
+export function SubstanceEditorScreen({ route }: ScreenProps<'SubstanceEditor'>) {
   const { documentId, substanceId } = route.params;
-  const query = useDocumentDetails(documentId);
-  if (query.data) return <SubstanceForm details={query.data} substanceId={substanceId} />;
   return (
-    <Screen header={<NavigationHeader title="Substance" onBack={navigation.goBack} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title="Substance" query={useDocumentDetails(documentId)}>
+      {(details) => <SubstanceForm details={details} substanceId={substanceId} />}
+    </QueryScreen>
   );
 }
 

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { SaveFailureBanner } from '@/components/autosave/SaveFailureBanner';
-import { NavigationHeader } from '@/components/common/NavigationHeader';
-import { QueryView } from '@/components/common/QueryView';
+import { QueryScreen } from '@/components/common/QueryScreen';
 import { Screen } from '@/components/common/Screen';
 import { ReadOnlyNotice } from '@/components/wizard/ReadOnlyNotice';
 import { WizardFooter } from '@/components/wizard/WizardFooter';
@@ -18,14 +17,12 @@ import type { RootNavigation, ScreenProps } from '@/navigation/types';
 import type { StepProps } from './stepProps';
 import { STEP_TABLE } from './stepTable';
 
-export function WizardScreen({ navigation, route }: ScreenProps<'Wizard'>) {
+export function WizardScreen({ route }: ScreenProps<'Wizard'>) {
   const { documentId, target } = route.params;
-  const query = useDocumentDetails(documentId);
-  if (query.data) return <Wizard key={documentId} details={query.data} routeTarget={target} />;
   return (
-    <Screen header={<NavigationHeader title="Document" onBack={navigation.goBack} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title="Document" query={useDocumentDetails(documentId)}>
+      {(details) => <Wizard key={documentId} details={details} routeTarget={target} />}
+    </QueryScreen>
   );
 }
 
@@ -59,7 +56,7 @@ function Wizard({ details, routeTarget }: WizardProps) {
         )
       }
     >
-      {!isEditableAfterDraft && <ReadOnlyNotice status={status} />}
+      {!isEditableAfterDraft && <ReadOnlyNotice details={details} />}
       <SaveFailureBanner />
       <StepContent key={stepKey} {...stepProps} />
     </Screen>

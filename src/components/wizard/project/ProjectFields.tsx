@@ -60,7 +60,7 @@ export function ProjectFields({ document, editor }: ProjectFieldsProps) {
       </FieldAnchor>
       <CollapsibleCard
         title="More details"
-        summary="Principal contractor, scope, review date"
+        summary="Contractor, scope, review date"
         leading={<IconTile icon={FileText} />}
         fieldKeys={[...OPTIONAL_JOB_FIELD_KEYS, 'reviewDate']}
         initiallyOpen={Boolean(document.principalContractor || document.scope || document.reviewDate)}

@@ -11,8 +11,12 @@ import { isBlank } from '@/domain/text';
 import type { DocumentEditor } from '@/hooks/documents/useDocumentEditor';
 import { useAutosave } from '@/hooks/useAutosave';
 
+import { FieldAnchor } from '../form/StepForm';
 import { SECTION_ICONS } from './sectionIcons';
 import { SuggestedLines } from './SuggestedLines';
+
+/** The `StepForm` target that scrolls past the structured fields to the section's text. */
+export const SECTION_TEXT_FIELD_KEY = 'body';
 
 interface SectionEditorProps {
   section: SectionEntry;
@@ -41,13 +45,15 @@ export function SectionEditor({ section, editor, textLabel, children }: SectionE
       {!isNotApplicable && (
         <>
           {children}
-          <AutosaveTextField
-            multiline
-            label={textLabel ?? SECTION_LABELS[sectionKey]}
-            hideLabel={!textLabel}
-            placeholder={placeholder}
-            binding={editor.bindSection(section, 'body')}
-          />
+          <FieldAnchor fieldKey={SECTION_TEXT_FIELD_KEY}>
+            <AutosaveTextField
+              multiline
+              label={textLabel ?? SECTION_LABELS[sectionKey]}
+              hideLabel={!textLabel}
+              placeholder={placeholder}
+              binding={editor.bindSection(section, 'body')}
+            />
+          </FieldAnchor>
           <SuggestedLines section={section} editor={editor} />
         </>
       )}

@@ -6,7 +6,7 @@ import { DocumentTextCard } from '@/components/wizard/form/DocumentTextCard';
 import { DocumentTextFields } from '@/components/wizard/form/DocumentTextFields';
 import { StepForm } from '@/components/wizard/form/StepForm';
 import { SectionCard } from '@/components/wizard/sections/SectionCard';
-import { SectionEditor } from '@/components/wizard/sections/SectionEditor';
+import { SECTION_TEXT_FIELD_KEY, SectionEditor } from '@/components/wizard/sections/SectionEditor';
 import { isBlank } from '@/domain/text';
 
 import type { StepProps } from '../stepProps';
@@ -16,7 +16,7 @@ const RESCUE_FIELD_KEYS = ['rescuePlan'] as const;
 
 export function EmergencyStep({ details: { document, sections }, editor, targetFieldKey }: StepProps) {
   return (
-    <StepForm targetFieldKey={targetFieldKey}>
+    <StepForm targetFieldKey={targetFieldKey === 'emergency' ? SECTION_TEXT_FIELD_KEY : targetFieldKey}>
       <SectionEditor section={sections.emergency} editor={editor} textLabel="Emergency procedure">
         <DocumentTextFields document={document} editor={editor} fieldKeys={SITE_FIELD_KEYS} />
         <CollapsibleCard

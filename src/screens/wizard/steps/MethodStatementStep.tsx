@@ -20,7 +20,7 @@ export function MethodStatementStep({ details, editor, targetFieldKey }: StepPro
   return (
     <StepForm targetFieldKey={targetFieldKey}>
       <AppText variant="callout" color="textSecondary">
-        Fill in each section or mark it not applicable. Those that are also later steps need writing only once.
+        Fill in each section or mark it not applicable. Some come up again as steps; write them in either place.
       </AppText>
       {METHOD_SECTION_KEYS.map((sectionKey, index) => (
         <FieldAnchor key={sectionKey} fieldKey={sectionKey}>

@@ -9,7 +9,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { AddRow } from '@/components/wizard/form/AddRow';
 import { FieldAnchor, StepForm } from '@/components/wizard/form/StepForm';
 import { SectionCard } from '@/components/wizard/sections/SectionCard';
-import { SectionEditor } from '@/components/wizard/sections/SectionEditor';
+import { SECTION_TEXT_FIELD_KEY, SectionEditor } from '@/components/wizard/sections/SectionEditor';
 import type { Attachment } from '@/domain/files';
 import { EXPOSURE_ROUTE_LABELS, GHS_CLASS_LABELS, type Substance } from '@/domain/substances';
 import type { RootNavigation } from '@/navigation/types';
@@ -25,7 +25,7 @@ export function SubstancesStep({ details: { document, sections, substances }, ed
   const openEditor = (substanceId?: string) =>
     navigation.navigate('SubstanceEditor', { documentId: document.id, substanceId });
   return (
-    <StepForm targetFieldKey={targetFieldKey}>
+    <StepForm targetFieldKey={targetFieldKey === 'substances' ? SECTION_TEXT_FIELD_KEY : targetFieldKey}>
       <SectionEditor section={sections.substances} editor={editor} textLabel="General precautions">
         <ListCard>
           {substances.map((substance) => (

@@ -23,11 +23,11 @@ export function ToolsStep({ details: { document, sections }, editor, targetField
       <SectionEditor section={sections.tools} editor={editor} />
       <FieldAnchor fieldKey="ppe">
         <SectionLabel>{PPE_HEADING}</SectionLabel>
-        <AppText variant="caption" color="textSecondary">
-          Applicable hazards tick their usual PPE. Check it suits this job.
-        </AppText>
       </FieldAnchor>
       <PpeChecklist document={document} editor={editor} />
+      <AppText variant="caption" color="textSecondary">
+        Marking a hazard as applicable ticks its usual PPE. Check that the list suits this job.
+      </AppText>
       <SectionLabel>Files</SectionLabel>
       <AttachmentGroup documentId={document.id} category="PAT" />
     </StepForm>

@@ -1,0 +1,203 @@
+import type { Page } from 'playwright-core';
+
+import type { Scene } from '../Scene';
+
+const DRAFT_JSA = /^Gutter clearance,/;
+const APPROVED_RAMS = /^Flat roof repair, ACME-0002-v2/;
+const APPROVED_SWMS = /^Switchboard replacement,/;
+const JHA_IN_REVIEW = /^Drainage trench/;
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last();
+}
+
+function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await getButton(page, name).click();
+}
+
+async function openStep(page: Page, cardName: RegExp, stepLabel: string): Promise<void> {
+  await pressButton(page, cardName);
+  await pressButton(page, new RegExp(`^${stepLabel},`));
+  await getButton(page, 'Go to step').waitFor();
+}
+
+async function goToStep(page: Page, stepLabel: string): Promise<void> {
+  await pressButton(page, 'Go to step');
+  await pressButton(page, new RegExp(`^${stepLabel},`));
+  await getButton(page, 'Close').waitFor({ state: 'detached' });
+}
+
+async function scrollToText(page: Page, text: string | RegExp): Promise<void> {
+  await page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+async function createDraft(page: Page): Promise<void> {
+  await pressButton(page, 'New document');
+  await getField(page, 'Title').fill('Roof repair');
+  await getField(page, 'Project name').fill('Mill Lane Primary');
+  await pressButton(page, 'Create');
+  await getButton(page, 'Go to step').waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'project',
+    async run({ page, capture }) {
+      await openStep(page, DRAFT_JSA, 'Project');
+      await capture('wizard-project');
+      await pressButton(page, 'Go to step');
+      await capture('wizard-step-list');
+      await pressButton(page, 'Close');
+      await getField(page, 'Title').fill('');
+      await page.getByRole('radio', { name: 'SWMS' }).click();
+      await capture('wizard-project-invalid');
+      await scrollToText(page, 'More details');
+      await capture('wizard-project-swms');
+      await pressButton(page, /^High-risk construction work,/);
+      await page.getByRole('checkbox', { name: 'Risk of falling more than 2 m' }).click();
+      await scrollToText(page, 'For an SWMS');
+      await capture('wizard-project-high-risk-work');
+    },
+  },
+  {
+    name: 'crew',
+    async run({ page, capture }) {
+      await openStep(page, DRAFT_JSA, 'Workforce');
+      await page.getByRole('checkbox', { name: /Tomasz Kowal/ }).check();
+      await page.getByRole('checkbox', { name: /Dana Okafor/ }).check();
+      await pressButton(page, 'Supervisor');
+      await capture('wizard-supervisor');
+      await pressButton(page, /^Dana Okafor/);
+      await getButton(page, 'Close').waitFor({ state: 'detached' });
+      await capture('wizard-workforce');
+      await page.getByRole('searchbox').last().fill('zzz');
+      await capture('wizard-workforce-no-results');
+      await pressButton(page, 'Next: Competencies');
+      await capture('wizard-competencies');
+      await page
+        .getByRole('checkbox', { name: /Expired/ })
+        .first()
+        .check();
+      await page.getByText(/The PDF will flag it/).scrollIntoViewIfNeeded();
+      await capture('wizard-competencies-expired');
+    },
+  },
+  {
+    name: 'method',
+    async run({ page, capture }) {
+      await openStep(page, DRAFT_JSA, 'Method statement');
+      await capture('wizard-method');
+      await pressButton(page, /^Methodology and sequence,/);
+      await scrollToText(page, 'Methodology and sequence');
+      await capture('wizard-method-steps');
+      await pressButton(page, /^Edit step 2/);
+      await capture('wizard-method-step-editor');
+      await pressButton(page, /^Link hazards/);
+      await capture('wizard-method-link-hazards');
+      await pressButton(page, 'Close');
+      await getField(page, 'Step 2').fill('1. Fence off the area\n2. Set up the tower\n3. Inspect and tag it');
+      await capture('wizard-method-pasted-list');
+      await pressButton(page, 'Delete step');
+      await page.getByText('Step deleted').waitFor();
+      await capture('wizard-method-step-deleted');
+    },
+  },
+  {
+    name: 'sections',
+    async run({ page, capture }) {
+      await openStep(page, DRAFT_JSA, 'Tools & equipment');
+      await capture('wizard-tools');
+      await scrollToText(page, 'Personal protective equipment');
+      await capture('wizard-tools-ppe');
+      await goToStep(page, 'Emergency');
+      await capture('wizard-emergency');
+      await scrollToText(page, 'Nearest hospital');
+      await capture('wizard-emergency-procedure');
+      await goToStep(page, 'Hazardous substances');
+      await pressButton(page, 'Add substance');
+      await pressButton(page, 'Save substance');
+      await capture('substance-editor-invalid');
+      await getField(page, 'Product').fill('Solvent-based gutter and downpipe sealant, extra strong');
+      await page.getByRole('checkbox', { name: 'Flammable' }).click();
+      await page.getByRole('checkbox', { name: 'Harmful or irritant' }).click();
+      await scrollToText(page, 'Exposure routes');
+      await capture('substance-editor');
+      await pressButton(page, 'Save substance');
+      await page.getByText('No SDS').waitFor();
+      await capture('wizard-substances');
+    },
+  },
+  {
+    name: 'empty',
+    data: 'empty',
+    async run({ page, capture, setFaults }) {
+      await createDraft(page);
+      await goToStep(page, 'Workforce');
+      await capture('wizard-workforce-empty');
+      await pressButton(page, 'Next: Competencies');
+      await capture('wizard-competencies-empty');
+      await goToStep(page, 'Permits');
+      await capture('wizard-text-empty');
+      await pressButton(page, /^Add: A hot work permit/);
+      await capture('wizard-text');
+      await page.getByRole('switch', { name: 'Not applicable' }).click();
+      await capture('wizard-text-not-applicable');
+      await pressButton(page, 'Next: Access');
+      await setFaults(['diskFull']);
+      await getField(page, 'Access and security').fill('Deliveries use the east gate after 9:00.');
+      await getButton(page, 'Retry').waitFor();
+      await capture('wizard-save-failed');
+    },
+  },
+  {
+    name: 'loading and error',
+    async run({ page, capture, setFaults }) {
+      await openStep(page, DRAFT_JSA, 'Project');
+      await setFaults(['slowSql']);
+      await pressButton(page, 'Next: Workforce');
+      await capture('wizard-loading');
+      await setFaults(['readFailure']);
+      await getButton(page, 'Try again').waitFor();
+      await capture('wizard-error');
+    },
+  },
+  {
+    name: 'approved',
+    async run({ page, capture }) {
+      await openStep(page, APPROVED_RAMS, 'Workforce');
+      await capture('wizard-read-only-workforce');
+      await pressButton(page, 'Next: Competencies');
+      await capture('wizard-read-only-competencies');
+      await pressButton(page, 'Next: Method statement');
+      await scrollToText(page, 'Pre-start');
+      await capture('wizard-read-only-method');
+      await goToStep(page, 'Tools & equipment');
+      await capture('wizard-read-only-tools');
+      await goToStep(page, 'Hazardous substances');
+      await capture('wizard-read-only-substances');
+      await goToStep(page, 'Emergency');
+      await capture('wizard-read-only-emergency');
+    },
+  },
+  {
+    name: 'approved SWMS',
+    async run({ page, capture }) {
+      await openStep(page, APPROVED_SWMS, 'Project');
+      await capture('wizard-read-only-project');
+    },
+  },
+  {
+    name: 'in review',
+    async run({ page, capture }) {
+      await openStep(page, JHA_IN_REVIEW, 'Permits');
+      await capture('wizard-read-only-text');
+    },
+  },
+];
