@@ -8,7 +8,11 @@ import { listHazardTemplates } from '@/database/hazardTemplates';
 import { insertRows } from '@/database/insertRows';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { createDocument } from '@/services/documents/createDocument';
+import { startServices } from '@/services/startServices';
 
+import { loadSampleData } from '../../../dev/sampleData/loadSampleData';
+import { readSampleFileFromDisk } from '../../../dev/sampleData/readSampleFileFromDisk';
+import { createFakeDeviceServices } from '../../fakes/createFakeDeviceServices';
 import { exportArchive, importArchive, stageArchive } from '../../support/backups';
 import {
   listCacheFiles,
@@ -79,6 +83,16 @@ describe('a round trip', () => {
     }));
     await insertRows(context.database, 'savedTemplates', templates);
     for (const { content } of templates.slice(0, 5)) await createDocument(context, buildJob(), content);
+
+    const target = await importIntoEmptyApp(await exportArchive(context));
+
+    expect(await readRecords(target)).toEqual(await readRecords(context));
+  });
+
+  it('reproduces the sample data, which the app’s own services wrote', async () => {
+    const device = createFakeDeviceServices();
+    await loadSampleData(device, readSampleFileFromDisk);
+    const context = await startServices(device);
 
     const target = await importIntoEmptyApp(await exportArchive(context));
 
