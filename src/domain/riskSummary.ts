@@ -1,7 +1,7 @@
 import { filterHazards, type HazardEntry } from './hazards';
 import { getInitialRating, getResidualRating, getRiskBand, type RiskBand } from './risk';
 
-const BANDS_HIGHEST_FIRST = ['veryHigh', 'high', 'medium', 'low', null] as const;
+export const BANDS_HIGHEST_FIRST = ['veryHigh', 'high', 'medium', 'low', null] as const;
 
 /** `band` is null for the hazards that are not rated. */
 export interface BandCount {

@@ -43,7 +43,7 @@ export const scenes: Scene[] = [
       await capture('home-no-results');
       await setFaults(['readFailure']);
       await page.getByLabel(SEARCH_LABEL).fill('roof');
-      await page.getByText('Try again').waitFor();
+      await page.getByRole('button', { name: 'Try again' }).waitFor();
       await capture('home-error');
     },
   },
@@ -81,7 +81,7 @@ export const scenes: Scene[] = [
       await pressButton(page, APPROVED_RAMS);
       await capture('overview-loading');
       await setFaults(['readFailure']);
-      await page.getByText('Try again').waitFor();
+      await page.getByRole('button', { name: 'Try again' }).waitFor();
       await capture('overview-error');
     },
   },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
+import { getUnbriefedCrew } from '@/domain/briefings';
 import type { DocumentDetails } from '@/domain/documents';
 import { formatCount } from '@/domain/text';
 import type { RootNavigation } from '@/navigation/types';
@@ -16,11 +17,9 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
-function describeBriefing({ crew, briefings }: DocumentDetails): string {
-  if (crew.length === 0) return 'Read it aloud, then pass the phone round to sign.';
-  const names = crew
-    .filter(({ id }) => !briefings.some((briefing) => briefing.workerId === id && briefing.acknowledged))
-    .map(({ name }) => name);
+function describeBriefing(details: DocumentDetails): string {
+  if (details.crew.length === 0) return 'Read it aloud, then pass the phone round to sign.';
+  const names = getUnbriefedCrew(details).map(({ name }) => name);
   if (names.length === 0) return 'Everyone on the crew has been briefed.';
   const otherCount = names.length - MAX_LISTED_NAME_COUNT;
   const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
@@ -47,9 +46,7 @@ export function NextActionCard({ details }: { details: DocumentDetails }) {
       icon={ClipboardCheck}
       title="Review & approve"
       message={
-        status === 'Draft'
-          ? 'See what is left to do, then sign it off for use on site.'
-          : 'Waiting for a decision. Approve it, or return it for changes.'
+        status === 'Draft' ? 'See what is left to do, then sign it off.' : 'Approve it, or return it for changes.'
       }
       onPress={() => navigation.navigate('Wizard', { documentId, target: { stepKey: 'review' } })}
     />
@@ -74,12 +71,15 @@ function ActionCard({ icon, title, message, onPress }: ActionCardProps) {
           {message}
         </AppText>
       </View>
-      <Icon icon={ChevronRight} color="accent" />
+      <View style={styles.arrow}>
+        <Icon icon={ArrowRight} size={18} color="onPrimary" />
+      </View>
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderColor: colors.accent },
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  arrow: { padding: spacing.sm, borderRadius: radius.full, backgroundColor: colors.primary },
   text: { flex: 1, gap: 2 },
 }));

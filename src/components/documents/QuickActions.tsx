@@ -46,8 +46,14 @@ export function QuickActions({ actions }: { actions: QuickAction[] }) {
 }
 
 const useStyles = createThemedStyles(({ colors, radius, shadows, sizes, spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginBottom: spacing.xs },
-  action: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, minWidth: '22%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.sm,
+    marginVertical: spacing.xs,
+  },
+  action: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, minWidth: '24%' },
   tile: {
     width: sizes.button,
     height: sizes.button,

@@ -5,7 +5,7 @@ import { Card } from '@/components/common/Card';
 import { RiskBadge } from '@/components/common/RiskBadge';
 import type { HazardEntry } from '@/domain/hazards';
 import { RISK_BANDS, type RiskBand } from '@/domain/risk';
-import { getRiskSummary, type BandCount } from '@/domain/riskSummary';
+import { BANDS_HIGHEST_FIRST, getRiskSummary, type BandCount } from '@/domain/riskSummary';
 import { formatCount } from '@/domain/text';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/useTheme';
@@ -60,11 +60,30 @@ export function RiskSummaryCard({ hazards, onPress }: RiskSummaryCardProps) {
       </View>
       <RiskBar label="Before" bandCounts={initial.bandCounts} />
       <RiskBar label="After" bandCounts={residual.bandCounts} />
+      <RiskLegend bandCounts={[...initial.bandCounts, ...residual.bandCounts]} />
     </Card>
   );
 }
 
-/** Each segment names its band, because colour alone must not convey a risk. */
+/** Names the bands that the bars show, because colour alone must not convey a risk. */
+function RiskLegend({ bandCounts }: { bandCounts: BandCount[] }) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const bands = BANDS_HIGHEST_FIRST.filter((band) => bandCounts.some((bandCount) => bandCount.band === band));
+  return (
+    <View style={styles.legend}>
+      {bands.map((band) => (
+        <View key={band} style={styles.legendItem}>
+          <View style={[styles.swatch, { backgroundColor: tones[band ?? 'neutral'].background }]} />
+          <AppText variant="caption" color="textSecondary">
+            {getBandLabel(band)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 function RiskBar({ label, bandCounts }: { label: string; bandCounts: BandCount[] }) {
   const styles = useStyles();
   const { tones } = useTheme();
@@ -80,7 +99,7 @@ function RiskBar({ label, bandCounts }: { label: string; bandCounts: BandCount[]
           return (
             <View key={band} style={[styles.segment, { flexGrow: count, backgroundColor: tone.background }]}>
               <AppText variant="label" align="center" style={{ color: tone.text }}>
-                {count} × {getBandLabel(band)}
+                {count}
               </AppText>
             </View>
           );
@@ -95,6 +114,9 @@ const useStyles = createThemedStyles(({ radius, spacing }) => ({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   title: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  bar: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
-  segment: { paddingHorizontal: 6, paddingVertical: 3, borderRadius: radius.badge },
+  bar: { flex: 1, flexDirection: 'row', gap: 2 },
+  segment: { flexBasis: 0, minWidth: 22, paddingVertical: 3, borderRadius: radius.badge },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.md },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  swatch: { width: 8, height: 8, borderRadius: radius.full },
 }));

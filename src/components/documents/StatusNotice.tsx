@@ -19,7 +19,7 @@ export function StatusNotice({ details: { document, versions } }: { details: Doc
       <Banner
         tone="warning"
         title="Do not work to this version"
-        message={`It has been superseded. The latest is ${laterVersion.ref}.`}
+        message={`It has been superseded. The latest is version ${laterVersion.version}.`}
         action={{
           label: 'Open the latest version',
           onPress: () => navigation.replace('DocumentOverview', { documentId: laterVersion.id }),

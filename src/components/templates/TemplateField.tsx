@@ -64,7 +64,7 @@ export function TemplateField({ value, onChange, onNext }: TemplateFieldProps) {
         ) : (
           <ListRow
             title="Choose a template"
-            subtitle="Optional. Start with the usual steps and hazards for the job."
+            subtitle="Optional. Adds steps and hazards."
             titleVariant="heading"
             leading={<IconTile icon={LayoutTemplate} />}
             chevron

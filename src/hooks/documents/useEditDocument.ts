@@ -13,7 +13,7 @@ import { useOpenNewDraft } from './useOpenNewDraft';
 
 function describeRevision({ document }: DocumentDetails): string {
   const consequence = document.status === 'Approved' ? 'becomes Superseded' : 'stays Superseded';
-  return `An issued version cannot be changed. A revision copies it as a new Draft, which needs its own approval, and ${document.ref} ${consequence}.`;
+  return `An issued version cannot be changed. A revision copies it as a new Draft, which needs its own approval.\n\n${document.ref} ${consequence}.`;
 }
 
 function describeMissingEvidence({ crew }: DocumentDetails, missingEvidence: EvidenceItem[]): string {
@@ -37,7 +37,7 @@ export function useEditDocument(details: DocumentDetails) {
   async function offerLaterVersion(laterVersion: DocumentVersion): Promise<void> {
     const isConfirmed = await confirm({
       title: 'This version is superseded',
-      message: `Only the latest version, ${laterVersion.ref}, can be edited or revised.`,
+      message: `Only the latest, version ${laterVersion.version}, can be edited or revised.`,
       confirmLabel: 'Open latest',
     });
     if (isConfirmed) navigation.popTo('DocumentOverview', { documentId: laterVersion.id });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
@@ -6,6 +6,7 @@ import GitBranch from 'lucide-react-native/icons/git-branch';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
+import { memo, useState } from 'react';
 
 import { ActionBar } from '@/components/common/ActionBar';
 import { AppText } from '@/components/common/AppText';
@@ -35,7 +36,12 @@ import type { RootNavigation, ScreenProps } from '@/navigation/types';
 export function DocumentOverviewScreen({ navigation, route }: ScreenProps<'DocumentOverview'>) {
   const { documentId } = route.params;
   const query = useDocumentContent(documentId);
-  if (query.data) return <DocumentOverview key={documentId} content={query.data} />;
+  const isFocused = useIsFocused();
+  // The overview stays mounted below the wizard, where it must not re-render for every saved edit.
+  const [content, setContent] = useState(query.data);
+  if (isFocused && content !== query.data) setContent(query.data);
+
+  if (content) return <DocumentOverview key={content.document.id} content={content} />;
   return (
     <GradientScreen header={<GradientHeader title="Document" onBack={navigation.goBack} />}>
       <QueryView query={query} padded={false}>
@@ -45,7 +51,7 @@ export function DocumentOverviewScreen({ navigation, route }: ScreenProps<'Docum
   );
 }
 
-function DocumentOverview({ content }: { content: DocumentContent }) {
+const DocumentOverview = memo(function DocumentOverview({ content }: { content: DocumentContent }) {
   const navigation = useNavigation<RootNavigation>();
   const { document } = content;
   const documentId = document.id;
@@ -76,7 +82,7 @@ function DocumentOverview({ content }: { content: DocumentContent }) {
       header={
         <GradientHeader
           title={getDisplayTitle(document)}
-          subtitle={joinText([DOCUMENT_TYPE_LABELS[document.type], document.projectName])}
+          subtitle={joinText([DOCUMENT_TYPE_LABELS[document.type], document.projectName], '\n')}
           overline={
             <>
               <StatusBadge status={document.status} />
@@ -113,4 +119,4 @@ function DocumentOverview({ content }: { content: DocumentContent }) {
       <StepList content={content} onSelectStep={openStep} />
     </GradientScreen>
   );
-}
+});
