@@ -66,8 +66,8 @@ function renderChapters(input: PrintInput): { chapters: Chapter[]; riskHeadingRo
   const chapters: Chapter[] = [
     createPortraitChapter('High-risk construction work', renderSwms(input)),
     createPortraitChapter('Workforce and competencies', renderWorkforce(input)),
-    createPortraitChapter('Method statement', renderMethodStatement(content, hazardGroups)),
     createPortraitChapter('Personal protective equipment', renderPpe(content.document)),
+    createPortraitChapter('Method statement', renderMethodStatement(content, hazardGroups)),
     createPortraitChapter('Hazardous substances', renderSubstances(content)),
     { title: 'Risk assessment', orientation: 'landscape', blocks: riskTable.blocks },
     createPortraitChapter('Risk matrix', hasRatedHazard(content.hazards) ? [renderRiskMatrix()] : []),

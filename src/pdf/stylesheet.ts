@@ -13,8 +13,10 @@ function toEm(points: number): string {
 }
 
 // One element wider than the sheet would shrink the whole document, hence `overflow-wrap` and `min-width`.
+// An engine lays out for the screen before it prints. Showing only the first frame there still loads both fonts.
 const BASE_RULES = `
 @page { margin: 0 }
+@media screen { section + section { display: none } }
 * { box-sizing: border-box; margin: 0; min-width: 0 }
 html {
   --ink: #1a1a2e; --muted: #525b69; --panel: #f1f4f8; --red: #b91c1c; --rule: 0.07em solid #cdd3dc;
@@ -37,7 +39,7 @@ h3 { font-size: 0.95em; padding: 0.3em 0 }
 p { font-size: 0.95em; line-height: 1.48; padding-bottom: 0.45em }
 .text { white-space: pre-line }
 .bullet { padding-inline-start: 1em; text-indent: -1em; padding-bottom: 0.15em }
-.bullet::before { content: '•'; display: inline-block; width: 1em; text-indent: 0; color: var(--accent-text) }
+.bullet::before { content: '•'; margin-inline-end: 0.44em; color: var(--accent-text) }
 :not(.cell) > .bullet { font-size: 0.95em; padding-bottom: 0.35em }
 .note { font-size: 0.86em; font-weight: 400; color: var(--muted) }
 .caption { font-size: 0.75em; padding-top: 0.7em }

@@ -24,5 +24,7 @@ export function renderPpe({ ppe, customPpe }: SafetyDocument): Html[] {
     ...ppe.map((key) => renderPpeItem(PPE_LABELS[key], PPE_PICTOGRAMS[key])),
     ...customPpe.filter((label) => !isBlank(label)).map((label) => renderPpeItem(label, CUSTOM_PPE_PICTOGRAM)),
   ];
-  return splitIntoRows(items, ITEMS_PER_ROW).map((row) => html`<div class="ppe-row unbroken">${row}</div>`);
+  const rows = splitIntoRows(items, ITEMS_PER_ROW).map((row) => html`<div class="ppe-row unbroken">${row}</div>`);
+  // One block, so that nobody reads part of the list as the whole.
+  return rows.length > 0 ? [html`${rows}`] : [];
 }

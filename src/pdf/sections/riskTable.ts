@@ -4,15 +4,7 @@ import { PPE_LABELS } from '@/domain/ppe';
 import { calculateRiskRating, type RiskScore } from '@/domain/risk';
 import { joinText } from '@/domain/text';
 
-import {
-  compactBlocks,
-  joinBlocks,
-  prependHeading,
-  renderBadge,
-  renderBullets,
-  renderRatingBadge,
-  renderText,
-} from '../blocks';
+import { joinBlocks, prependHeading, renderBadge, renderBullets, renderRatingBadge, renderText } from '../blocks';
 import type { HazardGroup, NumberedHazard } from '../hazardGroups';
 import { html, type Html } from '../html';
 import { formatDate, type PrintInput } from '../printInput';
@@ -76,7 +68,7 @@ function renderCrossReferences({ repeatedHazards }: HazardGroup): Html | null {
   if (repeatedHazards.length === 0) return null;
   const names = repeatedHazards.map(({ code, title }) => html`<span><b>${code}</b>&nbsp;<bdi>${title}</bdi></span>`);
   return html`<div class="cross-references unbroken">
-    <span class="note">Also applies, with the controls given above:</span>${names}
+    <span class="note">Assessed earlier, and also in this step:</span>${names}
   </div>`;
 }
 
@@ -84,11 +76,22 @@ function renderCrossReferences({ repeatedHazards }: HazardGroup): Html | null {
 export function renderRiskTable(input: PrintInput, groups: HazardGroup[]): { headingRow: Html; blocks: Html[] } {
   const hazards = groups.flatMap((group) => group.hazards);
   const { headingRow, renderRow } = createTableLayout(getColumns(input), hazards);
-  const blocks = groups.flatMap((group) =>
-    prependHeading(
-      html`<div class="group-title">${group.title}</div>`,
-      compactBlocks([...group.hazards.map(renderRow), renderCrossReferences(group)]),
-    ),
-  );
+  const blocks: Html[] = [];
+  for (const group of groups) {
+    const heading = html`<div class="group-title">${group.title}</div>
+      ${renderCrossReferences(group)}`;
+    if (group.hazards.length > 0) {
+      blocks.push(...prependHeading(heading, group.hazards.map(renderRow)));
+    } else {
+      // A step with only cross-references stays with the row before it, so that it never has a page to itself.
+      const previousBlock = blocks.pop();
+      blocks.push(
+        html`<div class="unbroken">
+          ${previousBlock}
+          <div class="unbroken">${heading}</div>
+        </div>`,
+      );
+    }
+  }
   return { headingRow, blocks };
 }

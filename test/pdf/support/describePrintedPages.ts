@@ -145,8 +145,8 @@ function declareApprovedTests(pdf) {
     expect(pdf.bookmarks.map(({ title }) => title)).toEqual([
       'Cover and document control',
       'Workforce and competencies',
-      'Method statement',
       'Personal protective equipment',
+      'Method statement',
       'Hazardous substances',
       'Risk assessment',
       'Risk matrix',

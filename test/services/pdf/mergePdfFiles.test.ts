@@ -91,6 +91,23 @@ test('keeps the values of two copies of one form apart', async () => {
   ]);
 });
 
+// iOS writes every stream this way, and patches/ changes how pdf-lib finds its end.
+test('keeps a stream whose length is an indirect object intact', async () => {
+  const operators = 'BT /F 12 Tf 50 400 Td (Steam beam team) Tj ET';
+  const objects = [
+    '<< /Type /Catalog /Pages 2 0 R >>',
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
+    '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents 4 0 R >>',
+    `<< /Length 5 0 R >>\nstream\r\n${operators}\r\nendstream`,
+    operators.length,
+  ];
+  const body = objects.map((object, index) => `${index + 1} 0 obj\n${object}\nendobj\n`).join('');
+
+  const { bytes } = await mergeFiles([{ bytes: Buffer.from(`%PDF-1.3\n${body}trailer\n<< /Root 1 0 R >>\n%%EOF`) }]);
+
+  expect(Buffer.from(bytes).toString('latin1')).toContain(`stream\n${operators}\nendstream`);
+});
+
 test('turns the page to match an image', async () => {
   const files = [
     { bytes: await createImage(400, 300, 'png'), mime: 'image/png' },
