@@ -1,4 +1,4 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 
 import { addCalendarDays, type CalendarDate } from '@/domain/dates';
 import { RuleError } from '@/domain/errors';
@@ -41,14 +41,13 @@ export function getWorker(database: Database, workerId: string): Promise<Worker>
     );
 }
 
-function selectMatchingWorkers(database: Database, { query, archived }: WorkerFilter) {
-  return database.selectFrom('workers').where('archived', '=', archived).where(matchSearchText(query));
-}
-
 /** Returns one page in alphabetical order. */
 export function listWorkers(database: Database, filter: WorkerFilter, page: Page): Promise<Worker[]> {
-  return selectMatchingWorkers(database, filter)
+  return database
+    .selectFrom('workers')
     .select(WORKER_COLUMNS)
+    .where('archived', '=', filter.archived)
+    .where(matchSearchText(filter.query))
     .orderBy('searchText')
     .limit(page.limit)
     .offset(page.offset)
@@ -59,44 +58,41 @@ export function listWorkers(database: Database, filter: WorkerFilter, page: Page
  * Returns one page of the register: workers with expired evidence, then with expiring evidence, then with valid
  * evidence, then with none, each in alphabetical order. Archived workers are in alphabetical order only.
  */
-export function listWorkerSummaries(
+export async function listWorkerSummaries(
   database: Database,
   filter: WorkerFilter,
   today: CalendarDate,
   page: Page,
 ): Promise<WorkerSummary[]> {
-  const isExpired = sql<SqlBool>`expiresOn < ${today}`;
-  const isExpiring = sql<SqlBool>`expiresOn BETWEEN ${today} AND ${addCalendarDays(today, EXPIRY_WARNING_DAYS)}`;
-  const priority = sql<number>`CASE
-    WHEN archived THEN 0
-    WHEN id IN (SELECT workerId FROM evidenceItems WHERE ${isExpired}) THEN 1
-    WHEN id IN (SELECT workerId FROM evidenceItems WHERE ${isExpiring}) THEN 2
-    WHEN EXISTS (SELECT 1 FROM evidenceItems WHERE workerId = workers.id) THEN 3
-    ELSE 4 END`;
-  const pageWorkers = selectMatchingWorkers(database, filter)
-    .select(['id', 'name', 'trade', 'archived', 'searchText', priority.as('priority')])
-    .orderBy('priority')
-    .orderBy('searchText')
-    .orderBy('id')
-    .limit(page.limit)
-    .offset(page.offset);
+  const isExpired = sql`expiresOn < ${today}`;
+  const isExpiring = sql`expiresOn BETWEEN ${today} AND ${addCalendarDays(today, EXPIRY_WARNING_DAYS)}`;
+  const hasExpired = sql`id IN (SELECT workerId FROM evidenceItems WHERE ${isExpired})`;
+  const hasExpiring = sql`id IN (SELECT workerId FROM evidenceItems WHERE ${isExpiring})`;
+  const hasEvidence = sql`EXISTS (SELECT 1 FROM evidenceItems WHERE workerId = workers.id)`;
+  const groupConditions = filter.archived
+    ? [sql`TRUE`]
+    : [
+        hasExpired,
+        sql`${hasExpiring} AND NOT ${hasExpired}`,
+        sql`${hasEvidence} AND NOT ${hasExpiring} AND NOT ${hasExpired}`,
+        sql`NOT ${hasEvidence}`,
+      ];
 
-  const countEvidence = (condition: Expression<SqlBool>) =>
-    sql<number>`(SELECT count(*) FROM evidenceItems WHERE workerId = worker.id AND ${condition})`;
-
-  // Paging first means that only the evidence of one page is counted.
-  return database
-    .selectFrom(pageWorkers.as('worker'))
-    .select(['id', 'name', 'trade', 'archived'])
-    .select([
-      countEvidence(sql`TRUE`).as('evidenceCount'),
-      countEvidence(isExpired).as('expiredCount'),
-      countEvidence(isExpiring).as('expiringCount'),
-    ])
-    .orderBy('priority')
-    .orderBy('searchText')
-    .orderBy('id')
-    .execute();
+  // SQLite runs the terms of UNION ALL in order and stops at the outer LIMIT, so it does not rank every worker.
+  const groups = groupConditions.map(
+    (condition, groupIndex) => sql`SELECT * FROM (
+      SELECT id, name, trade, archived, searchText, ${groupIndex} AS groupIndex FROM workers
+      WHERE archived = ${filter.archived} AND ${matchSearchText(filter.query)} AND ${condition}
+      ORDER BY searchText LIMIT ${page.offset + page.limit})`,
+  );
+  const { rows } = await sql<WorkerSummary>`
+    SELECT id, name, trade, archived,
+      (SELECT count(*) FROM evidenceItems WHERE workerId = worker.id) AS evidenceCount,
+      (SELECT count(*) FROM evidenceItems WHERE workerId = worker.id AND ${isExpired}) AS expiredCount,
+      (SELECT count(*) FROM evidenceItems WHERE workerId = worker.id AND ${isExpiring}) AS expiringCount
+    FROM (${sql.join(groups, sql` UNION ALL `)} LIMIT ${page.limit} OFFSET ${page.offset}) AS worker
+    ORDER BY groupIndex, searchText`.execute(database);
+  return rows;
 }
 
 export function countWorkers(database: Database): Promise<{ currentCount: number; archivedCount: number }> {

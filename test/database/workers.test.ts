@@ -53,6 +53,16 @@ test('continues the order on the next page', async () => {
   expect([await listNames({ limit: 2 }), await listNames({ offset: 2, limit: 2 })]).toEqual([['Cara', 'Ana'], ['Ben']]);
 });
 
+test('lists a worker with both expired and expiring evidence once', async () => {
+  await insertWorkerWithExpiries('Ana', ['2027-01-09', TODAY, null]);
+  expect(await listNames()).toEqual(['Ana']);
+});
+
+test('takes a page from the middle of a group in alphabetical order', async () => {
+  for (const name of ['Eve', 'Ben', 'Dev', 'Ana', 'Cara']) await insertWorkerWithExpiries(name, ['2027-01-09']);
+  expect(await listNames({ offset: 2, limit: 2 })).toEqual(['Cara', 'Dev']);
+});
+
 test.each(['JOSE', 'pipe', 'acme', 'layer ortega'])('finds a worker by the query "%s"', async (query) => {
   await insertWorker(context, { name: 'José Ortega', trade: 'Pipe layer', employer: 'Acme' });
   await insertWorker(context, { name: 'Lee Marsh' });

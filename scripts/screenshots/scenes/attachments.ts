@@ -34,7 +34,7 @@ export const scenes: Scene[] = [
           'Certificat n°3 – José #2 (100%) portable appliance register.pdf',
           readFileSync('dev/sampleData/files/record.pdf'),
         ),
-        buildUpload('Site survey.pdf', Buffer.alloc(30 * 1024 * 1024)),
+        buildUpload('Site survey.pdf', Buffer.alloc(0)),
         buildUpload('Permit.doc', Buffer.from('d0cf11e0a1b11ae1', 'hex')),
       ]);
       await page.getByText('File 1 of 3').waitFor();

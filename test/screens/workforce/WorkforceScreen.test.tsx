@@ -74,7 +74,7 @@ test('search narrows the list', async () => {
   await renderRegister();
   await screen.findByText('Lee Marsh');
   await typeText('Search name, trade or employer', 'jose');
-  await waitFor(() => expect(screen.queryByText('Lee Marsh')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Lee Marsh')).not.toBeOnTheScreen());
   expect(screen.getByText('José Ortega')).toBeOnTheScreen();
 });
 
