@@ -49,8 +49,9 @@ async function nameSigners(context: ServiceContext, documentId: string): Promise
 
 async function signAndApprove(context: ServiceContext, documentId: string): Promise<void> {
   await nameSigners(context, documentId);
-  for (const [index, role] of getKeys(SIGN_OFF_ROLES).entries()) {
-    await signDocument(context, documentId, role, getSampleSignature(index));
+  const { document } = await getDocumentDetails(context.database, documentId);
+  for (const role of getKeys(SIGN_OFF_ROLES)) {
+    await signDocument(context, documentId, role, getSampleSignature(document[SIGN_OFF_ROLES[role].nameField]));
   }
   await approveDocument(context, documentId);
 }
@@ -58,7 +59,7 @@ async function signAndApprove(context: ServiceContext, documentId: string): Prom
 /** Records a signed briefing for all but the last crew member. */
 async function briefCrew(context: ServiceContext, documentId: string): Promise<void> {
   const { crew, document } = await getDocumentDetails(context.database, documentId);
-  const briefings = crew.slice(0, -1).map((member, index) => ({
+  const briefings = crew.slice(0, -1).map((member) => ({
     documentId,
     id: context.generateId(),
     workerId: member.id,
@@ -66,7 +67,7 @@ async function briefCrew(context: ServiceContext, documentId: string): Promise<v
     briefedOn: getToday(context),
     briefedBy: document.authorName,
     acknowledged: true,
-    signaturePath: getSampleSignature(index * 2),
+    signaturePath: getSampleSignature(member.name),
     signedAt: getTimestamp(context),
   }));
   await insertRows(context.database, 'briefings', briefings);

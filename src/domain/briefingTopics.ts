@@ -1,4 +1,4 @@
-import type { DocumentContent } from './documents';
+import { getVisibleSteps, getVisibleSubstances, type DocumentContent } from './documents';
 import { filterHazards } from './hazards';
 import { PPE_LABELS, type PpeKey } from './ppe';
 import { getInitialRating } from './risk';
@@ -33,10 +33,11 @@ function getJobCards({ document }: DocumentContent): BriefingCard[] {
   });
 }
 
-function getStepCards({ sections, methodSteps, hazards, hazardLinks }: DocumentContent): BriefingCard[] {
+function getStepCards(content: DocumentContent): BriefingCard[] {
+  const { sections, hazards, hazardLinks } = content;
   if (sections.methodology.notApplicable) return [];
   const applicable = filterHazards(hazards, 'Applicable');
-  const stepCards = methodSteps.map((step, index) => {
+  const stepCards = getVisibleSteps(content).map((step, index) => {
     const hazardTitles = applicable
       .filter((hazard) => hazardLinks.some((link) => link.methodStepId === step.id && link.hazardId === hazard.id))
       .map((hazard) => hazard.title);
@@ -47,8 +48,8 @@ function getStepCards({ sections, methodSteps, hazards, hazardLinks }: DocumentC
 }
 
 /** Highest rating first, so that the worst hazards are heard first. */
-function getHazardCards({ hazards, sections, substances }: DocumentContent): BriefingCard[] {
-  const hazardCards = filterHazards(hazards, 'Applicable')
+function getHazardCards(content: DocumentContent): BriefingCard[] {
+  const hazardCards = filterHazards(content.hazards, 'Applicable')
     .map((hazard) => ({
       heading: hazard.title,
       rating: getInitialRating(hazard),
@@ -56,13 +57,13 @@ function getHazardCards({ hazards, sections, substances }: DocumentContent): Bri
       points: splitLines(hazard.controls),
     }))
     .sort((first, second) => (second.rating ?? 0) - (first.rating ?? 0));
-  const substanceCards = substances.map(({ product, usage, controls }) => ({
+  const substanceCards = getVisibleSubstances(content).map(({ product, usage, controls }) => ({
     label: 'Hazardous substance',
     heading: product,
     note: usage,
     points: splitLines(controls),
   }));
-  return sections.substances.notApplicable ? hazardCards : [...hazardCards, ...substanceCards];
+  return [...hazardCards, ...substanceCards];
 }
 
 function getPpeCards({ document }: DocumentContent): BriefingCard[] {

@@ -11,8 +11,10 @@ import { ScreenList } from '@/components/common/ScreenList';
 import { SearchField } from '@/components/common/SearchField';
 import { BottomSheet } from '@/components/overlay/BottomSheet';
 import { AddWorkerSheet } from '@/components/workforce/AddWorkerSheet';
+import { getWorkerSearchText } from '@/database/workers';
 import type { Attendee } from '@/domain/briefings';
-import { useWorkerSummaries } from '@/hooks/workforce/workerQueries';
+import { getSearchTerms, matchesSearchTerms } from '@/domain/text';
+import { useCurrentWorkers } from '@/hooks/wizard/crewQueries';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 interface AttendeePickerProps {
@@ -27,7 +29,8 @@ export function AttendeePicker({ onClosed }: AttendeePickerProps) {
   const [isVisible, setIsVisible] = useState(true);
   const [isAddingWorker, setIsAddingWorker] = useState(false);
   const selectionRef = useRef<Attendee>(null);
-  const workers = useWorkerSummaries({ query, archived: false });
+  const workers = useCurrentWorkers();
+  const terms = getSearchTerms(query);
 
   function selectWorker(worker: Attendee): void {
     selectionRef.current = worker;
@@ -46,9 +49,8 @@ export function AttendeePicker({ onClosed }: AttendeePickerProps) {
       }
     >
       <ScreenList
-        data={workers.data}
+        data={workers.data?.filter((worker) => matchesSearchTerms(getWorkerSearchText(worker), terms))}
         keyExtractor={(worker) => worker.id}
-        onEndReached={() => workers.hasNextPage && workers.fetchNextPage({ cancelRefetch: false })}
         ListHeaderComponent={<SearchField value={query} onChangeText={setQuery} placeholder="Search the register" />}
         ListHeaderComponentStyle={styles.search}
         ListEmptyComponent={

@@ -14,7 +14,7 @@ import { useAction } from '@/hooks/useAction';
 import { useCompany } from '@/hooks/useCompany';
 import { useRunService } from '@/hooks/useRunService';
 import type { RootNavigation } from '@/navigation/types';
-import { removeSignature, requireSignerName } from '@/services/documents/editSignOff';
+import { removeSignature } from '@/services/documents/editSignOff';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { SignatureImage } from './SignatureImage';
@@ -35,10 +35,7 @@ export function SignatureRow({ details: { document, signatures }, role }: Signat
   const roleLabel = SIGN_OFF_ROLES[role].label.toLowerCase();
   const isEditable = !isIssued(document.status);
 
-  const openPad = useAction('Name needed', async () => {
-    await runService(({ database }) => requireSignerName(database, document.id, role));
-    navigation.navigate('Signature', { documentId: document.id, role });
-  });
+  const openPad = () => navigation.navigate('Signature', { documentId: document.id, role });
 
   const remove = useAction('Could not remove the signature', async () => {
     const isConfirmed = await confirm({
@@ -58,7 +55,7 @@ export function SignatureRow({ details: { document, signatures }, role }: Signat
           icon={SignatureIcon}
           variant="secondary"
           size="small"
-          onPress={openPad.run}
+          onPress={openPad}
         />
       )
     );

@@ -16,7 +16,11 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { SignatureRow } from './SignatureRow';
 
-const EXAMPLE_ROLES = { author: 'Supervisor', reviewer: 'Site manager', approver: 'Director' };
+const EXAMPLE_SIGNERS = {
+  author: { name: 'Alex Morgan', jobRole: 'Supervisor' },
+  reviewer: { name: 'Chris Patel', jobRole: 'Site manager' },
+  approver: { name: 'Robin Walsh', jobRole: 'Director' },
+};
 
 interface SignerFormProps {
   details: DocumentDetails;
@@ -31,6 +35,8 @@ export function SignerForm({ details, editor, role, targetFieldKey }: SignerForm
   const { document } = details;
   const { label, nameField, roleField, dateField } = SIGN_OFF_ROLES[role];
   const suggestions = useSignerSuggestions(document.id, role);
+  const isNamed = !isBlank(document[nameField]);
+  const example = EXAMPLE_SIGNERS[role];
   const nameRef = useRef<TextInput>(null);
   const roleRef = useRef<TextInput>(null);
 
@@ -51,16 +57,16 @@ export function SignerForm({ details, editor, role, targetFieldKey }: SignerForm
       <AutosaveTextField
         ref={nameRef}
         binding={editor.bindSignOffField(document, nameField)}
-        label={`${label} name`}
-        hideLabel
-        placeholder="Full name"
+        label="Name"
+        aria-label={`${label} name`}
+        placeholder={`e.g. ${example.name}`}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => roleRef.current?.focus()}
       />
-      {isBlank(document[nameField]) && suggestions.length > 0 && (
+      {!isNamed && suggestions.length > 0 && (
         <View style={styles.suggestions}>
           {suggestions.map(({ name, jobRole }) => (
             <Chip
@@ -74,25 +80,24 @@ export function SignerForm({ details, editor, role, targetFieldKey }: SignerForm
           ))}
         </View>
       )}
-      <View style={styles.columns}>
-        <View style={styles.column}>
-          <AutosaveTextField
-            ref={roleRef}
-            binding={editor.bindSignOffField(document, roleField)}
-            label={`${label} role`}
-            placeholder={`e.g. ${EXAMPLE_ROLES[role]}`}
-            returnKeyType="done"
-          />
-        </View>
-        <View style={styles.column}>
+      <AutosaveTextField
+        ref={roleRef}
+        binding={editor.bindSignOffField(document, roleField)}
+        label="Role"
+        aria-label={`${label} role`}
+        placeholder={`e.g. ${example.jobRole}`}
+        returnKeyType="done"
+      />
+      {isNamed && (
+        <>
           <AutosaveDateField
             binding={editor.bindSignOffField(document, dateField)}
             label={`${label} date`}
-            placeholder="When signed off"
+            placeholder="The day of sign-off"
           />
-        </View>
-      </View>
-      <SignatureRow details={details} role={role} />
+          <SignatureRow details={details} role={role} />
+        </>
+      )}
     </Card>
   );
 }
@@ -107,6 +112,4 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     columnGap: spacing.sm,
   },
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  column: { flexGrow: 1, flexBasis: 200 },
 }));

@@ -1,6 +1,6 @@
 import type { FindingTarget } from '../approval';
 import { getKeys } from '../collections';
-import type { DocumentContent } from '../documents';
+import { getVisibleSteps, getVisibleSubstances, type DocumentContent } from '../documents';
 import { filterHazards } from '../hazards';
 import { SECTION_LABELS, type SectionKey } from '../sections';
 import { WIZARD_STEP_KEYS } from '../wizardSteps';
@@ -54,18 +54,13 @@ function listFieldTexts<Field extends string>(
 }
 
 /** Leaves out all that is marked not applicable. */
-export function listAuthorTexts({
-  document,
-  sections,
-  methodSteps,
-  hazards,
-  substances,
-}: DocumentContent): AuthorText[] {
+export function listAuthorTexts(content: DocumentContent): AuthorText[] {
+  const { document, sections, hazards } = content;
   const isApplicable = (sectionKey: SectionKey) => !sections[sectionKey].notApplicable;
   const sectionTexts = getKeys(SECTION_LABELS)
     .filter(isApplicable)
     .map((key) => ({ label: `“${SECTION_LABELS[key]}”`, text: sections[key].body, target: getSectionTarget(key) }));
-  const stepTexts = methodSteps.map(({ id, description }, index): AuthorText => ({
+  const stepTexts = getVisibleSteps(content).map(({ id, description }, index): AuthorText => ({
     label: `Step ${index + 1}`,
     text: description,
     target: { stepKey: 'method', fieldKey: id },
@@ -75,19 +70,21 @@ export function listAuthorTexts({
     text: [hazard.title, hazard.harm, hazard.controls, hazard.furtherActions, hazard.actionOwner].join('\n'),
     target: { stepKey: 'risk', hazardId: hazard.id },
   }));
-  const substanceTexts = substances.map(({ id, product, usage, controls, firstAid }): AuthorText => ({
-    label: `“${product}”`,
-    text: [product, usage, controls, firstAid].join('\n'),
-    target: { stepKey: 'substances', fieldKey: id },
-  }));
+  const substanceTexts = getVisibleSubstances(content).map(
+    ({ id, product, usage, controls, firstAid }): AuthorText => ({
+      label: `“${product}”`,
+      text: [product, usage, controls, firstAid].join('\n'),
+      target: { stepKey: 'substances', fieldKey: id },
+    }),
+  );
 
   return [
     ...listFieldTexts(document, PROJECT_FIELD_LABELS, 'project'),
     ...(document.type === 'SWMS' ? listFieldTexts(document, SWMS_FIELD_LABELS, 'project') : []),
     ...(isApplicable('emergency') ? listFieldTexts(document, EMERGENCY_FIELD_LABELS, 'emergency') : []),
     ...sectionTexts,
-    ...(isApplicable('methodology') ? stepTexts : []),
+    ...stepTexts,
     ...hazardTexts,
-    ...(isApplicable('substances') ? substanceTexts : []),
+    ...substanceTexts,
   ];
 }

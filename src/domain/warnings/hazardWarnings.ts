@@ -3,6 +3,8 @@ import type { DocumentContent } from '../documents';
 import { filterHazards, type HazardEntry } from '../hazards';
 import { getInitialRating, getResidualRating, isResidualAboveInitial, RISK_BANDS } from '../risk';
 
+const MAX_SEPARATE_UNRATED_COUNT = 3;
+
 function findHazards(
   content: DocumentContent,
   problem: string,
@@ -13,12 +15,13 @@ function findHazards(
     .map(({ id, title }) => ({ message: `“${title}” ${problem}.`, target: { stepKey: 'risk', hazardId: id } }));
 }
 
+/** Several unrated hazards make one warning that links to the first, because an unscored JHA is common. */
 export function findUnratedHazards(content: DocumentContent): Finding[] {
-  return findHazards(
-    content,
-    'is not fully rated',
-    (hazard) => getInitialRating(hazard) === null || getResidualRating(hazard) === null,
-  );
+  const isUnrated = (hazard: HazardEntry) => getInitialRating(hazard) === null || getResidualRating(hazard) === null;
+  const findings = findHazards(content, 'is not fully rated', isUnrated);
+  const [firstFinding] = findings;
+  if (!firstFinding || findings.length <= MAX_SEPARATE_UNRATED_COUNT) return findings;
+  return [{ message: `${findings.length} hazards are not fully rated.`, target: firstFinding.target }];
 }
 
 export function findRaisedResidualRatings(content: DocumentContent): Finding[] {

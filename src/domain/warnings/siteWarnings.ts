@@ -1,6 +1,6 @@
 import type { Finding } from '../approval';
 import { getKeys } from '../collections';
-import type { DocumentContent } from '../documents';
+import { getVisibleSubstances, type DocumentContent } from '../documents';
 import { isBlank } from '../text';
 
 const EMERGENCY_DETAIL_LABELS = {
@@ -27,9 +27,8 @@ export function findMissingEmergencyDetails({ document, sections }: DocumentCont
   ];
 }
 
-export function findSubstancesWithoutSds({ sections, substances }: DocumentContent): Finding[] {
-  if (sections.substances.notApplicable) return [];
-  return substances
+export function findSubstancesWithoutSds(content: DocumentContent): Finding[] {
+  return getVisibleSubstances(content)
     .filter((substance) => substance.sdsAttachmentId === null)
     .map(({ id, product }) => ({
       message: `“${product}” has no Safety Data Sheet.`,

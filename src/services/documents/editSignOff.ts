@@ -30,7 +30,7 @@ export function updateSignOffFields(
 }
 
 /** Returns the name entered for `role`. Throws `RuleError` when it is blank. */
-export async function requireSignerName(database: Database, documentId: string, role: SignOffRole): Promise<string> {
+async function requireSignerName(database: Database, documentId: string, role: SignOffRole): Promise<string> {
   const { label, nameField } = SIGN_OFF_ROLES[role];
   const name = (await getDocument(database, documentId))[nameField];
   if (isBlank(name)) {

@@ -35,3 +35,10 @@ describe.each([
     expect(findWarnings(buildRatedContent({ ...overrides, applicability: 'NA' }))).toEqual([]);
   });
 });
+
+test('reports four unrated hazards as one warning', () => {
+  const hazards = [...'abcd'].map((id) => buildHazard({ id }));
+  expect(findUnratedHazards(buildContent({ hazards }))).toMatchObject([
+    { message: '4 hazards are not fully rated.', target: { hazardId: 'a' } },
+  ]);
+});

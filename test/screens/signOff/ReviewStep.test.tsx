@@ -101,10 +101,10 @@ test('keeps a drawn signature through a restart', async () => {
   ]);
 });
 
-test('asks for a name before opening the pad', async () => {
+test('offers no signature until the person is named', async () => {
   await openReview();
-  await press('Sign as author');
-  expect(await screen.findByText('Add the author’s name before signing.')).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Sign as reviewer' });
+  expect(screen.queryByRole('button', { name: 'Sign as author' })).toBeNull();
 });
 
 test('says so when a content change clears the signatures', async () => {
