@@ -63,7 +63,7 @@ export const scenes: Scene[] = [
       await pressButton(page, /^Region/);
       await capture('settings-region');
       await pressButton(page, /^Australia/);
-      await page.getByText(/^Defaults changed/).waitFor();
+      await page.getByText('Region defaults applied').waitFor();
       await capture('settings-region-changed');
     },
   },

@@ -15,7 +15,7 @@ export const scenes: Scene[] = [
   {
     name: 'package',
     async run({ page, capture }) {
-      await openSharePackage(page, /Flat roof repair/);
+      await openSharePackage(page, /^Flat roof repair.*Approved/);
       await page.getByText(PDF_DESCRIPTION).waitFor(PRINT_WAIT_OPTIONS);
       await capture('share-package');
       await pressButton(page, 'Chemical only');
@@ -67,7 +67,7 @@ export const scenes: Scene[] = [
   {
     name: 'read failure',
     async run({ page, capture, setFaults }) {
-      await pressButton(page, /Flat roof repair/);
+      await pressButton(page, /^Flat roof repair.*Approved/);
       await page.getByRole('button', { name: 'Share package' }).waitFor();
       await setFaults(['readFailure']);
       await pressButton(page, 'Share package');
@@ -78,7 +78,7 @@ export const scenes: Scene[] = [
   {
     name: 'PDF',
     async run({ page, capture, setFaults }) {
-      await pressButton(page, /Flat roof repair/);
+      await pressButton(page, /^Flat roof repair.*Approved/);
       await setFaults(['slowPrinting', 'printFailure']);
       await pressButton(page, 'Generate PDF');
       await page.getByText('Laying out the pages').waitFor();

@@ -78,7 +78,7 @@ export function DocumentDefaultsCard() {
     const { defaultType, dateFormat, paperSize } = company;
     const undoChange = () => runService(updateCompany, { region: company.region, defaultType, dateFormat, paperSize });
     showToast({
-      message: `Defaults changed: ${describeRegion(region, today)}`,
+      message: 'Region defaults applied',
       action: {
         label: 'Undo',
         onPress: () => void undoChange().catch((error: unknown) => showError('Could not undo', error)),

@@ -31,13 +31,13 @@ describe('document defaults', () => {
     await waitForCompany(context, expectedFields);
   });
 
-  test('says which defaults a region applied', async () => {
+  test('says that a region applied its defaults', async () => {
     await openSettings();
 
     await press(/^Region/);
     await press(/^United States/);
 
-    expect(await screen.findByText(/^Defaults changed: JHA · Letter paper · Dec 31, 2027/)).toBeOnTheScreen();
+    expect(await screen.findByText('Region defaults applied')).toBeOnTheScreen();
   });
 
   test('undoes a change of region', async () => {
