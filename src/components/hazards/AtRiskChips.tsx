@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 
-import { Chip, ChipGroup } from '@/components/common/Chip';
+import { ChipGroup } from '@/components/common/Chip';
+import { IconButton } from '@/components/common/IconButton';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { getUniqueItems } from '@/domain/collections';
 import { AT_RISK_GROUPS } from '@/domain/hazards';
@@ -34,7 +35,14 @@ export function AtRiskChips({ values, onChange }: AtRiskChipsProps) {
       options={groups.map((group) => ({ value: group, label: group }))}
       values={values}
       onChange={onChange}
-      trailing={<Chip label="Others" icon={Plus} onPress={() => void addGroup()} />}
+      trailing={
+        <IconButton
+          icon={Plus}
+          variant="outlined"
+          accessibilityLabel="Add others at risk"
+          onPress={() => void addGroup()}
+        />
+      }
     />
   );
 }

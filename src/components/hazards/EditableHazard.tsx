@@ -16,8 +16,8 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { AtRiskChips } from './AtRiskChips';
 import { CONTROLS_FIELD_TEXT } from './fieldText';
 import { HazardDescriptionCard } from './HazardDescriptionCard';
-import { HazardExtras } from './HazardExtras';
 import type { HazardViewProps } from './hazardViewProps';
+import { ControlTypesCard, FurtherActionsCard, StepLinksCard } from './optionalCards';
 import { EditableRiskCard } from './RiskCard';
 
 const RESIDUAL_WARNING = 'The risk after controls is higher than the risk before them. Check both sets of scores.';
@@ -78,7 +78,9 @@ export function EditableHazard({ hazard, details, editor }: HazardViewProps) {
       />
       {hasResidualWarning && <Banner tone="warning" message={RESIDUAL_WARNING} />}
       <SectionLabel>Optional</SectionLabel>
-      <HazardExtras hazard={hazard} details={details} editor={editor} />
+      <FurtherActionsCard hazard={hazard} editor={editor} />
+      <ControlTypesCard hazard={hazard} editor={editor} />
+      <StepLinksCard hazard={hazard} details={details} editor={editor} />
     </>
   );
 }

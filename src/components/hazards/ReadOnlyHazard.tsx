@@ -2,12 +2,13 @@ import { Banner } from '@/components/common/Banner';
 import { Card, ListCard } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/DetailRow';
 import { SectionLabel } from '@/components/common/SectionLabel';
+import { AutosaveCheckboxRow } from '@/components/wizard/form/AutosaveCheckboxRow';
 import { formatCalendarDate } from '@/domain/dates';
+import { getVisibleSteps } from '@/domain/documents';
 import { isResidualAboveInitial } from '@/domain/risk';
 import { isBlank } from '@/domain/text';
 import { useCompany } from '@/hooks/useCompany';
 
-import { ActionDoneRow } from './ActionDoneRow';
 import type { HazardViewProps } from './hazardViewProps';
 import { HazardSummary } from './HazardSummary';
 import { BadgeSection, ControlsSection } from './readOnlySections';
@@ -16,7 +17,7 @@ import { RiskCard } from './RiskCard';
 /** A hazard of a version that is not a Draft. On an Approved version its action can still be marked done. */
 export function ReadOnlyHazard({ hazard, details, editor }: HazardViewProps) {
   const { dateFormat } = useCompany();
-  const linkedSteps = details.methodSteps
+  const linkedSteps = getVisibleSteps(details)
     .map((step, index) => ({ ...step, stepNumber: index + 1 }))
     .filter((step) => details.hazardLinks.some((link) => link.hazardId === hazard.id && link.methodStepId === step.id));
 
@@ -43,7 +44,7 @@ export function ReadOnlyHazard({ hazard, details, editor }: HazardViewProps) {
               value={hazard.actionDueOn && formatCalendarDate(hazard.actionDueOn, dateFormat)}
             />
             {details.document.status === 'Approved' ? (
-              <ActionDoneRow binding={editor.bindActionDone(hazard)} />
+              <AutosaveCheckboxRow title="Action done" binding={editor.bindActionDone(hazard)} />
             ) : (
               <DetailRow label="Status" value={hazard.actionDone ? 'Done' : 'Not done'} />
             )}

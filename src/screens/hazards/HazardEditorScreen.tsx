@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SaveFailureBanner } from '@/components/autosave/SaveFailureBanner';
 import { ActionBar } from '@/components/common/ActionBar';
 import { Button } from '@/components/common/Button';
-import { EmptyState } from '@/components/common/EmptyState';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { IconButton } from '@/components/common/IconButton';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
-import { QueryView } from '@/components/common/QueryView';
+import { QueryScreen } from '@/components/common/QueryScreen';
 import { Screen } from '@/components/common/Screen';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { EditableHazard } from '@/components/hazards/EditableHazard';
@@ -26,17 +24,17 @@ import { useHazardMenu } from '@/hooks/hazards/useHazardMenu';
 import { useSaveFailure, useSaveStatusLabel } from '@/hooks/useSaveQueue';
 import type { ScreenProps } from '@/navigation/types';
 
-export function HazardEditorScreen({ navigation, route }: ScreenProps<'HazardEditor'>) {
+import { MissingHazardScreen } from './MissingHazardScreen';
+
+export function HazardEditorScreen({ route }: ScreenProps<'HazardEditor'>) {
   const { documentId, hazardId } = route.params;
-  const query = useDocumentContent(documentId);
-  const hazard = query.data?.hazards.find(({ id }) => id === hazardId);
-  if (query.data && hazard) return <HazardEditor content={query.data} hazard={hazard} />;
   return (
-    <Screen header={<NavigationHeader title="Hazard" onBack={navigation.goBack} />}>
-      <QueryView query={query}>
-        {() => <EmptyState icon={SearchX} title="Hazard not found" message="It is no longer in this document." />}
-      </QueryView>
-    </Screen>
+    <QueryScreen title="Hazard" query={useDocumentContent(documentId)}>
+      {(content) => {
+        const hazard = content.hazards.find(({ id }) => id === hazardId);
+        return hazard ? <HazardEditor content={content} hazard={hazard} /> : <MissingHazardScreen />;
+      }}
+    </QueryScreen>
   );
 }
 

@@ -79,9 +79,9 @@ export function HazardLibraryScreen() {
   }
 
   const counts = [
-    { label: 'Hazards', count: all.length, onPress: () => selectFilter('all') },
-    { label: 'Custom', count: templatesByFilter.custom.length, onPress: () => selectFilter('custom') },
-    { label: 'Hidden', count: templatesByFilter.hidden.length, onPress: () => selectFilter('hidden') },
+    { label: 'Hazards', count: all.length },
+    { label: 'Custom', count: templatesByFilter.custom.length },
+    { label: 'Hidden', count: templatesByFilter.hidden.length },
   ];
 
   return (
@@ -104,6 +104,7 @@ export function HazardLibraryScreen() {
       data={buildCategoryItems(templates, view)}
       keyExtractor={(item) => item.key}
       itemGap={0}
+      initialNumToRender={12}
       renderItem={({ item }) => (
         <HazardListCell item={item}>
           <LibraryListRow item={item} templates={templates} onSetExpanded={setExpanded} />

@@ -3,18 +3,16 @@ import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { ActionBar } from '@/components/common/ActionBar';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { EmptyState } from '@/components/common/EmptyState';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { IconButton } from '@/components/common/IconButton';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
-import { QueryView } from '@/components/common/QueryView';
+import { QueryScreen } from '@/components/common/QueryScreen';
 import { Screen } from '@/components/common/Screen';
 import { HazardSummary } from '@/components/hazards/HazardSummary';
 import { BadgeSection, ControlsSection } from '@/components/hazards/readOnlySections';
@@ -28,15 +26,13 @@ import { useRunService } from '@/hooks/useRunService';
 import type { RootNavigation, ScreenProps } from '@/navigation/types';
 import { deleteCustomHazard } from '@/services/hazards/editLibrary';
 
-export function LibraryHazardDetailScreen({ navigation, route }: ScreenProps<'LibraryHazardDetail'>) {
-  const query = useHazardTemplate(route.params.templateId);
-  if (query.data) return <LibraryHazardDetail template={query.data} />;
+import { MissingHazardScreen } from './MissingHazardScreen';
+
+export function LibraryHazardDetailScreen({ route }: ScreenProps<'LibraryHazardDetail'>) {
   return (
-    <Screen header={<NavigationHeader title="Hazard" onBack={navigation.goBack} />}>
-      <QueryView query={query}>
-        {() => <EmptyState icon={SearchX} title="Hazard not found" message="It is no longer in the library." />}
-      </QueryView>
-    </Screen>
+    <QueryScreen title="Hazard" query={useHazardTemplate(route.params.templateId)}>
+      {(template) => (template ? <LibraryHazardDetail template={template} /> : <MissingHazardScreen />)}
+    </QueryScreen>
   );
 }
 
@@ -97,10 +93,10 @@ function LibraryHazardDetail({ template }: { template: HazardTemplate }) {
         <Card>
           <HazardSummary hazard={template} />
         </Card>
+        {builtIn && <Banner message="This text is a starting point. Check it against each job and your local rules." />}
         <BadgeSection title="Who is usually at risk" labels={template.atRisk} />
         <ControlsSection hazard={template} />
         <BadgeSection title="PPE" labels={template.ppe.map((key) => PPE_LABELS[key])} />
-        {builtIn && <Banner message="This text is a starting point. Check it against each job and your local rules." />}
       </FormScrollView>
     </Screen>
   );

@@ -8,7 +8,7 @@ import { ChipGroup } from '@/components/common/Chip';
 import { Field } from '@/components/common/Field';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
-import { QueryView } from '@/components/common/QueryView';
+import { QueryScreen } from '@/components/common/QueryScreen';
 import { Screen } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { FormTextField } from '@/components/form/FormTextField';
@@ -26,26 +26,27 @@ import { useRunService } from '@/hooks/useRunService';
 import type { RootNavigation, ScreenProps } from '@/navigation/types';
 import { saveCustomHazard } from '@/services/hazards/editLibrary';
 
+import { MissingHazardScreen } from './MissingHazardScreen';
+
 const CONTROL_TYPE_OPTIONS = getKeys(CONTROL_TYPE_LABELS).map((value) => ({
   value,
   label: CONTROL_TYPE_LABELS[value],
 }));
 const PPE_OPTIONS = getKeys(PPE_LABELS).map((value) => ({ value, label: PPE_LABELS[value] }));
 
-export function LibraryHazardFormScreen({ navigation, route }: ScreenProps<'LibraryHazardForm'>) {
+export function LibraryHazardFormScreen({ route }: ScreenProps<'LibraryHazardForm'>) {
   const { templateId, copySourceId } = route.params ?? {};
   const sourceId = templateId ?? copySourceId;
   const query = useHazardTemplate(sourceId);
   if (sourceId === undefined) return <LibraryHazardForm templateId={null} initialText={EMPTY_HAZARD_TEXT} />;
-  if (query.data) {
-    const text = getHazardText(query.data);
-    const title = copySourceId === undefined ? text.title : `${text.title} (copy)`;
-    return <LibraryHazardForm templateId={templateId ?? null} initialText={{ ...text, title }} />;
-  }
   return (
-    <Screen header={<NavigationHeader title="Custom hazard" onBack={navigation.goBack} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title="Custom hazard" query={query}>
+      {(source) => {
+        if (!source) return <MissingHazardScreen />;
+        const title = copySourceId === undefined ? source.title : `${source.title} (copy)`;
+        return <LibraryHazardForm templateId={templateId ?? null} initialText={{ ...getHazardText(source), title }} />;
+      }}
+    </QueryScreen>
   );
 }
 

@@ -58,7 +58,7 @@ function HazardTitlesCard({ title, hazards }: { title: string; hazards: HazardEn
           <DetailRow
             key={group.category}
             label={HAZARD_CATEGORY_LABELS[group.category]}
-            value={group.hazards.map((hazard) => hazard.title).join(' · ')}
+            value={group.hazards.map((hazard) => hazard.title).join('; ')}
           />
         ))}
     </ListCard>
