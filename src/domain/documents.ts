@@ -130,6 +130,11 @@ export function getDisplayTitle({ title }: Pick<SafetyDocument, 'title'>): strin
   return title.trim() || 'Untitled document';
 }
 
+/** The latest version, unless that is this one. */
+export function getLaterVersion({ document, versions }: DocumentDetails): DocumentVersion | undefined {
+  return versions.find(({ version }) => version > document.version);
+}
+
 /** The newest remaining version below this one. A deleted issued version leaves a gap in the numbers. */
 export function getPreviousVersion({ document, versions }: DocumentDetails): DocumentVersion | undefined {
   return versions.find(({ version }) => version < document.version);

@@ -1,13 +1,10 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
 
 const APPROVED_RAMS = /^Flat roof repair, ACME-0002-v2/;
 const SEARCH_LABEL = 'Search title, project or reference';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function openDocument(page: Page, cardName: RegExp): Promise<void> {
   await pressButton(page, cardName);

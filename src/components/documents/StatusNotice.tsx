@@ -2,17 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '@/components/common/Banner';
 import { formatCalendarDate } from '@/domain/dates';
-import { isReviewOverdue, type DocumentDetails } from '@/domain/documents';
+import { getLaterVersion, isReviewOverdue, type DocumentDetails } from '@/domain/documents';
 import { useCompany } from '@/hooks/useCompany';
 import { useToday } from '@/hooks/useToday';
 import type { RootNavigation } from '@/navigation/types';
 
 /** Warns that a version is Superseded or past its review date. Otherwise renders nothing. */
-export function StatusNotice({ details: { document, versions } }: { details: DocumentDetails }) {
+export function StatusNotice({ details }: { details: DocumentDetails }) {
   const navigation = useNavigation<RootNavigation>();
   const { dateFormat } = useCompany();
   const today = useToday();
-  const laterVersion = versions.find(({ version }) => version > document.version);
+  const { document } = details;
+  const laterVersion = getLaterVersion(details);
 
   if (laterVersion) {
     return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useOverlay } from '@/components/overlay/useOverlay';
-import { isIssued, type DocumentDetails, type DocumentVersion } from '@/domain/documents';
+import { getLaterVersion, isIssued, type DocumentDetails, type DocumentVersion } from '@/domain/documents';
 import type { EvidenceItem } from '@/domain/workforce';
 import type { RootNavigation } from '@/navigation/types';
 import { returnToDraft } from '@/services/documents/changeStatus';
@@ -32,7 +32,7 @@ export function useEditDocument(details: DocumentDetails) {
   const { confirm, showMessage } = useOverlay();
   const runService = useRunService();
   const openNewDraft = useOpenNewDraft();
-  const { id: documentId, status, version } = details.document;
+  const { id: documentId, status } = details.document;
 
   async function offerLaterVersion(laterVersion: DocumentVersion): Promise<void> {
     const isConfirmed = await confirm({
@@ -44,7 +44,7 @@ export function useEditDocument(details: DocumentDetails) {
   }
 
   async function offerRevision(): Promise<void> {
-    const laterVersion = details.versions.find((other) => other.version > version);
+    const laterVersion = getLaterVersion(details);
     if (laterVersion) return offerLaterVersion(laterVersion);
     if (!isIssued(status)) {
       return showMessage({

@@ -2,7 +2,7 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import Lock from 'lucide-react-native/icons/lock';
 import Scale from 'lucide-react-native/icons/scale';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
@@ -20,6 +20,9 @@ import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { getTimestamp } from '@/services/context';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
+/** A shorter window needs a compact headline to show the button without scrolling. */
+const MIN_FULL_HEADLINE_HEIGHT = 780;
+
 const FEATURES = [
   { icon: WifiOff, title: 'Works with no signal', description: 'No account and no sign-in.' },
   { icon: Lock, title: 'Stays on your phone', description: 'Nothing leaves it unless you choose.' },
@@ -29,6 +32,7 @@ const FEATURES = [
 export function DisclaimerScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_FULL_HEADLINE_HEIGHT;
   const services = useDeviceServices();
   const [, setAcceptedAt] = useDeviceSetting('disclaimerAcceptedAt');
   const accept = useAction('Could not continue', () => setAcceptedAt(getTimestamp(services)));
@@ -41,10 +45,17 @@ export function DisclaimerScreen() {
           <View style={styles.hero}>
             <Wordmark />
             <View style={styles.headline}>
-              <View style={styles.logo}>
-                <Icon icon={HardHat} size={34} color="onHeader" />
-              </View>
-              <AppText role="heading" variant="display" color="onHeader" maxFontSizeMultiplier={1.3}>
+              {!isCompact && (
+                <View style={styles.logo}>
+                  <Icon icon={HardHat} size={34} color="onHeader" />
+                </View>
+              )}
+              <AppText
+                role="heading"
+                variant={isCompact ? 'title' : 'display'}
+                color="onHeader"
+                maxFontSizeMultiplier={1.3}
+              >
                 {'Safety documents,\nwritten on site.'}
               </AppText>
             </View>

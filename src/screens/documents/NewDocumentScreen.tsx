@@ -8,7 +8,7 @@ import { ActionBar } from '@/components/common/ActionBar';
 import { Button } from '@/components/common/Button';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
-import { QueryView } from '@/components/common/QueryView';
+import { QueryScreen } from '@/components/common/QueryScreen';
 import { Screen } from '@/components/common/Screen';
 import { DuplicateNotice } from '@/components/documents/DuplicateNotice';
 import { JobDetailsFields } from '@/components/documents/JobDetailsFields';
@@ -38,13 +38,11 @@ export function NewDocumentScreen({ route }: ScreenProps<'NewDocument'>) {
 }
 
 function DuplicateForm({ sourceId }: { sourceId: string }) {
-  const navigation = useNavigation<RootNavigation>();
   const query = useDocumentDetails(sourceId);
-  if (query.data) return <NewDocumentForm source={query.data.document} />;
   return (
-    <Screen header={<NavigationHeader title={DUPLICATE_TITLE} onBack={navigation.goBack} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title={DUPLICATE_TITLE} query={query}>
+      {({ document }) => <NewDocumentForm source={document} />}
+    </QueryScreen>
   );
 }
 
