@@ -20,7 +20,7 @@ export function joinBlocks(blocks: readonly (Html | null | false)[]): Html | nul
 /** WebKit ignores `break-after: avoid`, so `heading` shares an unbreakable wrapper with the first block. */
 export function prependHeading(heading: Html, blocks: readonly Html[]): Html[] {
   const [firstBlock, ...otherBlocks] = blocks;
-  return firstBlock ? [html`<div class="unbroken">${heading}${firstBlock}</div>`, ...otherBlocks] : [];
+  return firstBlock ? [html`<div class="with-heading">${heading}${firstBlock}</div>`, ...otherBlocks] : [];
 }
 
 export function renderSubsection(title: string, blocks: readonly Html[]): Html[] {

@@ -47,6 +47,8 @@ export interface PrintJob {
 
 interface Chapter extends OutlineEntry {
   blocks: Html[];
+  /** A change of orientation also starts a page. */
+  startsPage?: boolean;
 }
 
 interface PrintEnvironment {
@@ -74,7 +76,8 @@ function renderChapters(input: PrintInput): { chapters: Chapter[]; riskHeadingRo
     createPortraitChapter('Marked not applicable', renderNotApplicable(content)),
     createPortraitChapter('Site photos', renderPhotos(input)),
     createPortraitChapter('Attachments', renderAttachmentRegister(input)),
-    createPortraitChapter('Communication record', renderCommunicationRecord(input)),
+    // This page is passed round for signing.
+    { ...createPortraitChapter('Communication record', renderCommunicationRecord(input)), startsPage: true },
   ];
   return { chapters: chapters.filter(({ blocks }) => blocks.length > 0), riskHeadingRow: riskTable.headingRow };
 }
@@ -104,7 +107,7 @@ function renderFrames(input: PrintInput, geometry: PrintGeometry, chapters: Chap
 }
 
 function renderChapter(chapters: Chapter[], chapter: Chapter, geometry: PrintGeometry): Html {
-  const { title, orientation, blocks } = chapter;
+  const { title, orientation, blocks, startsPage } = chapter;
   const index = chapters.indexOf(chapter);
   const marker = renderMarker(index + 1);
   // A landscape chapter's heading is in its frame.
@@ -113,7 +116,7 @@ function renderChapter(chapters: Chapter[], chapter: Chapter, geometry: PrintGeo
       ? renderChapterHeading(index + 1, title, marker)
       : html`<div class="anchor">${marker}</div>`;
   const previousOrientation = chapters[index - 1]?.orientation ?? 'portrait';
-  const className = previousOrientation === orientation ? 'continued' : 'new-page';
+  const className = previousOrientation === orientation && !startsPage ? 'continued' : 'new-page';
   return renderRegion(geometry[orientation].content, geometry.sheet, className, prependHeading(heading, blocks));
 }
 

@@ -1,8 +1,7 @@
 import { getKeys, groupBy } from '@/domain/collections';
-import type { DocumentContent } from '@/domain/documents';
+import { getVisibleSteps, type DocumentContent } from '@/domain/documents';
 import { filterHazards, HAZARD_CATEGORY_LABELS, type HazardEntry } from '@/domain/hazards';
-import type { MethodStep } from '@/domain/sections';
-import { isBlank, splitLines } from '@/domain/text';
+import { splitLines } from '@/domain/text';
 
 export interface NumberedHazard extends HazardEntry {
   /** "H1" for the first hazard of the risk table. */
@@ -20,13 +19,9 @@ export interface HazardGroup {
 
 type UnnumberedGroup = Pick<HazardGroup, 'title' | 'methodStepId'> & { hazards: HazardEntry[] };
 
-export function getPrintedSteps({ sections, methodSteps }: DocumentContent): MethodStep[] {
-  return sections.methodology.notApplicable ? [] : methodSteps.filter((step) => !isBlank(step.description));
-}
-
 function groupByStep(content: DocumentContent, hazards: HazardEntry[]): UnnumberedGroup[] {
   const linksByStepId = groupBy(content.hazardLinks, (link) => link.methodStepId);
-  return getPrintedSteps(content).map((step, index) => {
+  return getVisibleSteps(content).map((step, index) => {
     const hazardIds = new Set(linksByStepId.get(step.id)?.map((link) => link.hazardId));
     return {
       title: `Step ${index + 1} · ${splitLines(step.description)[0]}`,

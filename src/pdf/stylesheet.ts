@@ -27,14 +27,16 @@ html {
 .new-page { break-before: page }
 .continued { margin-top: 2.2em }
 section { display: flow-root }
-.unbroken, .row, .facts, .step, .panels, .named-list { break-inside: avoid }
+.unbroken, .with-heading, .row, .facts, .step, .panels, .named-list { break-inside: avoid }
+/* Otherwise Chromium leaves the heading alone on a page when the block after it is taller than a page. */
+.with-heading > :last-child { break-inside: auto }
 .marker { width: 2px; height: 2px; vertical-align: middle }
 .anchor { height: 0 }
 h1, h2, h3, b, .strong { font-weight: 600 }
 h1 { font-size: 1.5em; line-height: 1.3; padding-bottom: 0.55em; letter-spacing: -0.01em }
 .chapter-number { margin-right: 0.6em; color: var(--accent-text) }
 h2 { font-size: 1.08em; padding: 1.25em 0 0.45em; color: var(--accent-text) }
-h1 + .unbroken > h2 { padding-top: 0 }
+h1 + .with-heading > h2 { padding-top: 0 }
 h3 { font-size: 0.95em; padding: 0.3em 0 }
 p { font-size: 0.95em; line-height: 1.48; padding-bottom: 0.45em }
 .text { white-space: pre-line }

@@ -23,7 +23,7 @@ const TRAILER_SIZE_BYTES = 1024;
 
 const IMAGE_MARGIN = 28;
 
-export type AppendFailure = 'password' | 'damaged';
+type AppendFailure = 'password' | 'damaged';
 
 async function openEncryptedPdf(bytes: Uint8Array): Promise<PDFDocument | AppendFailure> {
   if (bytes.length > MAX_DECRYPTED_SIZE_BYTES) return 'password';

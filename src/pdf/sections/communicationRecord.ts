@@ -58,6 +58,5 @@ export function renderCommunicationRecord(input: PrintInput): Html[] {
     briefings.length > 0
       ? [...renderSigningTable(input, briefings), ...renderSubsection('Further briefings', blankTables)]
       : blankTables;
-  // One block, so that the sheet which is passed round for signing has the declaration on it.
-  return [html`${declaration}${tables}`];
+  return [declaration, ...tables];
 }

@@ -4,8 +4,8 @@ import { DOCUMENT_STATUS_LABELS, type DocumentVersion } from '@/domain/documents
 import { SIGN_OFF_ROLES, type SignOffRole } from '@/domain/signOff';
 import { isBlank, joinText, splitLines } from '@/domain/text';
 
-import { compactBlocks, renderSignature, renderSubsection, renderText } from '../blocks';
-import type { Html } from '../html';
+import { renderSignature, renderSubsection, renderText } from '../blocks';
+import { html, type Html } from '../html';
 import { formatDate, type PrintInput } from '../printInput';
 import { renderTable, type Column } from '../table';
 
@@ -61,7 +61,7 @@ function renderRevisionHistory(input: PrintInput): Html[] {
 
 export function renderDocumentControl(input: PrintInput): Html[] {
   return [
-    ...renderSubsection('Document control', compactBlocks([...renderSignOffTable(input), renderIssuer(input)])),
+    ...renderSubsection('Document control', [html`${renderSignOffTable(input)}${renderIssuer(input)}`]),
     ...renderSubsection('Revision history', renderRevisionHistory(input)),
   ];
 }

@@ -1,13 +1,13 @@
 import { getKeys } from '@/domain/collections';
-import type { DocumentContent } from '@/domain/documents';
+import { getVisibleSteps, type DocumentContent } from '@/domain/documents';
 import { METHOD_SECTION_LABELS, type SectionKey } from '@/domain/sections';
 
 import { prependHeading, renderFactRows, renderParagraphs, renderText } from '../blocks';
-import { getPrintedSteps, type HazardGroup } from '../hazardGroups';
+import type { HazardGroup } from '../hazardGroups';
 import { html, type Html } from '../html';
 
 function renderSteps(content: DocumentContent, hazardGroups: HazardGroup[]): Html[] {
-  return getPrintedSteps(content).map((step, index) => {
+  return getVisibleSteps(content).map((step, index) => {
     const group = hazardGroups.find(({ methodStepId }) => methodStepId === step.id);
     const hazardNames =
       group && [...group.repeatedHazards, ...group.hazards].map(({ code, title }) => `${code}\u00a0${title}`);

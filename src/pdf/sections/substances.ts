@@ -1,4 +1,4 @@
-import type { DocumentContent } from '@/domain/documents';
+import { getVisibleSubstances, type DocumentContent } from '@/domain/documents';
 import type { Attachment } from '@/domain/files';
 import { EXPOSURE_ROUTE_LABELS, GHS_CLASS_LABELS, type Substance } from '@/domain/substances';
 
@@ -27,10 +27,10 @@ function renderSubstance(substance: Substance, attachments: Attachment[]): Html 
   `;
 }
 
-export function renderSubstances({ sections, substances, attachments }: DocumentContent): Html[] {
-  if (sections.substances.notApplicable) return [];
+export function renderSubstances(content: DocumentContent): Html[] {
+  const { body, notApplicable } = content.sections.substances;
   return [
-    ...renderParagraphs(sections.substances.body),
-    ...substances.map((substance) => renderSubstance(substance, attachments)),
+    ...(notApplicable ? [] : renderParagraphs(body)),
+    ...getVisibleSubstances(content).map((substance) => renderSubstance(substance, content.attachments)),
   ];
 }

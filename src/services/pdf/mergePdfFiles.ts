@@ -28,7 +28,7 @@ export type SkipReason = keyof typeof SKIP_REASON_LABELS;
 
 type MergeServices = Pick<DeviceServices, 'fileStorage' | 'imageConverter' | 'generateId'>;
 
-export interface MergeInput {
+interface MergeInput {
   /** Absolute. */
   path: string;
   mime: StoredMime;

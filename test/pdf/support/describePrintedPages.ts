@@ -222,6 +222,10 @@ function declareOversizedTests(pdf) {
     expect(pdf.text.match(/w\d+x/g)).toEqual(LONG_CONTROL_WORDS);
   });
 
+  test('starts a row that is taller than a page under its group heading', () => {
+    expect(findPageNumbers(pdf, 'Long control')).toEqual(findPageNumbers(pdf, 'Work at height'));
+  });
+
   test('cuts no line at a page break', () => {
     const cutLines = filterItems(
       pdf.pages,

@@ -17,7 +17,7 @@ import {
 
 export const SIGNATURE_PATH = 'M60 210C120 20 200 60 130 230S260 90 280 180S350 120 380 180L540 140';
 export const LOGO_SIZE = { width: 240, height: 120 };
-export const MARKUP_TEXT = `<script>document.body.remove()</script> & "double" 'single'`;
+const MARKUP_TEXT = `<script>document.body.remove()</script> & "double" 'single'`;
 export const LONG_WORD = 'Z'.repeat(300);
 export const LONG_CONTROL_WORDS = Array.from({ length: 5000 }, (_, index) => `w${index}x`);
 export const LONG_COMPANY_NAME = `${'Consolidated Northern Roofing '.repeat(8)}Limited`;
@@ -165,7 +165,7 @@ export function buildOversizedFixture() {
         access: { body: LONG_WORD },
         preStart: { body: Object.values(TEXT_BY_LANGUAGE).join('\n') },
       },
-      hazards: [...hazards, longControl, buildHazard({ id: 'word', title: LONG_WORD })],
+      hazards: [longControl, ...hazards, buildHazard({ id: 'word', title: LONG_WORD })],
     }),
     company: buildCompany({ name: LONG_COMPANY_NAME, address: LONG_ADDRESS }),
     files: {},
