@@ -15,12 +15,7 @@ const TYPE_OPTIONS = getKeys(DOCUMENT_TYPE_LABELS).map((type) => ({
   accessibilityLabel: `${type}, ${DOCUMENT_TYPE_LABELS[type]}`,
 }));
 
-interface JobDetailsFieldsProps {
-  form: UseFormReturn<JobDetails>;
-  autoFocusProjectName: boolean;
-}
-
-export function JobDetailsFields({ form: { control, setFocus }, autoFocusProjectName }: JobDetailsFieldsProps) {
+export function JobDetailsFields({ form: { control, setFocus } }: { form: UseFormReturn<JobDetails> }) {
   const { dateFormat } = useCompany();
   const { field: type } = useController({ control, name: 'type' });
   const { field: startDate, fieldState: startDateState } = useController({ control, name: 'startDate' });
@@ -49,7 +44,6 @@ export function JobDetailsFields({ form: { control, setFocus }, autoFocusProject
         placeholder="e.g. Mill Lane Primary"
         autoCapitalize="words"
         autoComplete="off"
-        autoFocus={autoFocusProjectName}
         onNext={() => setFocus('siteAddress')}
       />
       <FormTextField

@@ -20,7 +20,7 @@ export function StatusNotice({ details }: { details: DocumentDetails }) {
       <Banner
         tone="warning"
         title="Do not work to this version"
-        message={`It has been superseded. The latest is version ${laterVersion.version}.`}
+        message={`It is superseded. The latest is version ${laterVersion.version}.`}
         action={{
           label: 'Open the latest version',
           onPress: () => navigation.replace('DocumentOverview', { documentId: laterVersion.id }),

@@ -7,6 +7,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { memo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ActionBar } from '@/components/common/ActionBar';
 import { AppText } from '@/components/common/AppText';
@@ -33,6 +34,9 @@ import { useEditDocument } from '@/hooks/documents/useEditDocument';
 import { usePdfActions } from '@/hooks/share/usePdfActions';
 import type { RootNavigation, ScreenProps } from '@/navigation/types';
 
+/** In a narrower window, the footer's two buttons share a row only without their icons. */
+const MIN_FOOTER_ICONS_WIDTH = 375;
+
 export function DocumentOverviewScreen({ navigation, route }: ScreenProps<'DocumentOverview'>) {
   const { documentId } = route.params;
   const query = useDocumentContent(documentId);
@@ -58,6 +62,7 @@ const DocumentOverview = memo(function DocumentOverview({ content }: { content: 
   const { edit, revise } = useEditDocument(content);
   const menu = useDocumentMenu(content);
   const { generatePdf } = usePdfActions(documentId);
+  const hasFooterIcons = useWindowDimensions().width >= MIN_FOOTER_ICONS_WIDTH;
 
   const openStep = (stepKey: WizardStepKey) => navigation.navigate('Wizard', { documentId, target: { stepKey } });
 
@@ -99,10 +104,16 @@ const DocumentOverview = memo(function DocumentOverview({ content }: { content: 
       }
       footer={
         <ActionBar>
-          <Button label="Generate PDF" variant="secondary" icon={FileDown} fill onPress={generatePdf.run} />
+          <Button
+            label="Generate PDF"
+            variant="secondary"
+            icon={hasFooterIcons ? FileDown : undefined}
+            fill
+            onPress={generatePdf.run}
+          />
           <Button
             label="Share package"
-            icon={Share2}
+            icon={hasFooterIcons ? Share2 : undefined}
             fill
             onPress={() => navigation.navigate('SharePackage', { documentId })}
           />

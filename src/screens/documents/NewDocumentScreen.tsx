@@ -115,7 +115,7 @@ function NewDocumentForm({ source }: { source: SafetyDocument | null }) {
         ) : (
           <TemplateField value={choice} onChange={changeTemplate} onNext={focusFirstEmptyField} />
         )}
-        <JobDetailsFields form={form} autoFocusProjectName={source !== null} />
+        <JobDetailsFields form={form} />
       </FormScrollView>
     </Screen>
   );
