@@ -1,6 +1,6 @@
 import { getKeys } from './collections';
 import type { CalendarDate } from './dates';
-import { isIssued, type DocumentContent, type DocumentDetails } from './documents';
+import { getVisibleSteps, isIssued, type DocumentContent, type DocumentDetails } from './documents';
 import { filterHazards } from './hazards';
 import { getProjectDateErrors } from './projectDates';
 import { METHOD_SECTION_LABELS, type SectionKey } from './sections';
@@ -22,8 +22,9 @@ const markInProgress = (text: string): StepSummary => ({ state: 'inProgress', te
 const markForAttention = (text: string): StepSummary => ({ state: 'needsAttention', text });
 
 /** Describes the structured content that completes a section without its text. Null when there is none. */
-function describeSectionItems({ document, methodSteps, substances }: DocumentDetails, sectionKey: SectionKey) {
-  const stepCount = methodSteps.filter((step) => !isBlank(step.description)).length;
+function describeSectionItems(details: DocumentDetails, sectionKey: SectionKey): string | null {
+  const { document, substances } = details;
+  const stepCount = getVisibleSteps(details).length;
   if (sectionKey === 'methodology' && stepCount > 0) return formatCount(stepCount, 'step');
   if (sectionKey === 'substances' && substances.length > 0) return formatCount(substances.length, 'substance');
   if (sectionKey !== 'emergency') return null;

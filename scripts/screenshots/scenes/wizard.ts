@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../pressButton';
 import type { Scene } from '../Scene';
 
 const DRAFT_JSA = /^Gutter clearance,/;
@@ -13,10 +14,6 @@ function getButton(page: Page, name: string | RegExp) {
 
 function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
-}
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await getButton(page, name).click();
 }
 
 async function openStep(page: Page, cardName: RegExp, stepLabel: string): Promise<void> {
@@ -132,6 +129,18 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Save substance');
       await page.getByText('No SDS').waitFor();
       await capture('wizard-substances');
+    },
+  },
+  {
+    name: 'linked field',
+    async run({ page, capture }) {
+      await openStep(page, DRAFT_JSA, 'Project');
+      await page.getByRole('radio', { name: 'SWMS' }).click();
+      await goToStep(page, 'Review & approve');
+      await pressButton(page, /^\d+ warnings/);
+      await pressButton(page, /who monitors/);
+      await getField(page, 'Who ensures compliance').waitFor();
+      await capture('wizard-linked-field');
     },
   },
   {

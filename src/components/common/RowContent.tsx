@@ -12,6 +12,8 @@ const MIN_TEXT_WIDTH = 132;
 export interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** Read-only content below the text. */
+  detail?: ReactNode;
   value?: string;
   titleVariant?: TextVariant;
   titleColor?: ColorName;
@@ -24,7 +26,17 @@ export interface RowContentProps {
 
 /** The layout that `ListRow`, `CheckboxRow` and `SwitchRow` share. */
 export function RowContent(props: RowContentProps) {
-  const { title, subtitle, value, titleVariant = 'bodyMedium', titleColor, leading, trailing, indicator } = props;
+  const {
+    title,
+    subtitle,
+    detail,
+    value,
+    titleVariant = 'bodyMedium',
+    titleColor,
+    leading,
+    trailing,
+    indicator,
+  } = props;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
@@ -40,6 +52,7 @@ export function RowContent(props: RowContentProps) {
               {subtitle}
             </AppText>
           )}
+          {detail}
         </View>
         {!!value && (
           <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.value}>

@@ -2,27 +2,17 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { CheckboxRow } from '@/components/common/Checkbox';
-import { ExpiryBadge } from '@/components/common/ExpiryBadge';
 import { ListRow } from '@/components/common/ListRow';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { FileThumbnail } from '@/components/files/FileThumbnail';
-import { describeExpiry } from '@/domain/evidenceExpiry';
+import { ExpirySummary } from '@/components/workforce/ExpirySummary';
 import { getExpiryStatus, type EvidenceItem } from '@/domain/workforce';
 import { useOpenStoredFile } from '@/hooks/files/useOpenStoredFile';
 import { useAutosave, type FieldBinding } from '@/hooks/useAutosave';
-import { useCompany } from '@/hooks/useCompany';
 import { useToday } from '@/hooks/useToday';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 const EXPIRED_LINK_WARNING = 'This record has expired. The PDF will flag it.';
-
-function useEvidenceContent({ title, expiresOn }: EvidenceItem) {
-  const today = useToday();
-  const { dateFormat } = useCompany();
-  const status = getExpiryStatus(expiresOn, today);
-  const subtitle = describeExpiry(expiresOn, today, dateFormat);
-  return { status, content: { title, subtitle, trailing: status !== 'valid' && <ExpiryBadge status={status} /> } };
-}
 
 interface EvidenceLinkRowProps {
   item: EvidenceItem;
@@ -31,13 +21,18 @@ interface EvidenceLinkRowProps {
 
 export function EvidenceLinkRow({ item, binding }: EvidenceLinkRowProps) {
   const styles = useStyles();
-  const { status, content } = useEvidenceContent(item);
+  const status = getExpiryStatus(item.expiresOn, useToday());
   const { value: isLinked, commitValue } = useAutosave(binding);
   const hasWarning = isLinked && status === 'expired';
   useAnnouncement(hasWarning ? `${item.title}. ${EXPIRED_LINK_WARNING}` : undefined);
   return (
     <>
-      <CheckboxRow {...content} checked={isLinked} onChange={commitValue} />
+      <CheckboxRow
+        title={item.title}
+        detail={<ExpirySummary expiresOn={item.expiresOn} />}
+        checked={isLinked}
+        onChange={commitValue}
+      />
       {hasWarning && (
         <View style={styles.warning}>
           <Banner tone="warning" message={EXPIRED_LINK_WARNING} />
@@ -49,8 +44,14 @@ export function EvidenceLinkRow({ item, binding }: EvidenceLinkRowProps) {
 
 export function ReadOnlyEvidenceRow({ item }: { item: EvidenceItem }) {
   const openFile = useOpenStoredFile();
-  const { content } = useEvidenceContent(item);
-  return <ListRow {...content} leading={<FileThumbnail file={item} size={40} />} onPress={() => openFile(item)} />;
+  return (
+    <ListRow
+      title={item.title}
+      detail={<ExpirySummary expiresOn={item.expiresOn} />}
+      leading={<FileThumbnail file={item} size={40} />}
+      onPress={() => openFile(item)}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({

@@ -9,9 +9,8 @@ import type { DocumentDetails } from '@/domain/documents';
 import { HAZARD_CATEGORY_LABELS } from '@/domain/hazards';
 import type { MethodStep } from '@/domain/sections';
 import type { DocumentEditor } from '@/hooks/documents/useDocumentEditor';
-import { useServiceContext } from '@/hooks/useServiceContext';
+import { useStepLinkBinder } from '@/hooks/hazards/useStepLinkBinder';
 import { useApplicableHazards } from '@/hooks/wizard/stepHazardQueries';
-import { setHazardStepLink } from '@/services/documents/editMethodSteps';
 
 import { AutosaveCheckboxRow } from '../form/AutosaveCheckboxRow';
 
@@ -25,16 +24,8 @@ interface StepHazardsSheetProps {
 }
 
 export function StepHazardsSheet({ details, editor, step, ...sheetProps }: StepHazardsSheetProps) {
-  const context = useServiceContext();
-  const { documentId, id: methodStepId } = step;
-  const query = useApplicableHazards(documentId);
-
-  const bindLink = (hazardId: string) =>
-    editor.bindValue(
-      `hazardLinks/${hazardId}/${methodStepId}`,
-      details.hazardLinks.some((link) => link.hazardId === hazardId && link.methodStepId === methodStepId),
-      (isLinked) => setHazardStepLink(context, { documentId, hazardId, methodStepId }, isLinked),
-    );
+  const query = useApplicableHazards(step.documentId);
+  const bindLink = useStepLinkBinder(details, editor);
 
   return (
     <BottomSheet
@@ -55,7 +46,11 @@ export function StepHazardsSheet({ details, editor, step, ...sheetProps }: StepH
             <FlatList
               data={hazards}
               renderItem={({ item: { id, title, category } }) => (
-                <AutosaveCheckboxRow binding={bindLink(id)} title={title} subtitle={HAZARD_CATEGORY_LABELS[category]} />
+                <AutosaveCheckboxRow
+                  binding={bindLink(id, step.id)}
+                  title={title}
+                  subtitle={HAZARD_CATEGORY_LABELS[category]}
+                />
               )}
             />
           )

@@ -7,9 +7,10 @@ import { SectionCard } from '@/components/wizard/sections/SectionCard';
 import { SectionEditor } from '@/components/wizard/sections/SectionEditor';
 import { StepMarker } from '@/components/wizard/StepMarker';
 import { getKeys } from '@/domain/collections';
+import { getVisibleSteps } from '@/domain/documents';
 import { METHOD_SECTION_LABELS, SECTION_LABELS, type SectionKey } from '@/domain/sections';
 import { getSectionSummary } from '@/domain/stepSummaries';
-import { isBlank, joinText } from '@/domain/text';
+import { joinText } from '@/domain/text';
 import { WIZARD_STEP_KEYS } from '@/domain/wizardSteps';
 
 import type { StepProps } from '../stepProps';
@@ -59,13 +60,11 @@ function MethodSection({ details, editor, sectionKey, sectionNumber }: MethodSec
 }
 
 export function ReadOnlyMethodStatementStep({ details, targetFieldKey }: StepProps) {
-  const stepRows = details.methodSteps
-    .filter((step) => !isBlank(step.description))
-    .map((step, index) => (
-      <FieldAnchor key={step.id} fieldKey={step.id}>
-        <MethodStepRow details={details} step={step} stepNumber={index + 1} />
-      </FieldAnchor>
-    ));
+  const stepRows = getVisibleSteps(details).map((step, index) => (
+    <FieldAnchor key={step.id} fieldKey={step.id}>
+      <MethodStepRow details={details} step={step} stepNumber={index + 1} />
+    </FieldAnchor>
+  ));
   return (
     <StepForm targetFieldKey={targetFieldKey}>
       {METHOD_SECTION_KEYS.map((sectionKey) => (

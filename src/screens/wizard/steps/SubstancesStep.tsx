@@ -10,6 +10,7 @@ import { AddRow } from '@/components/wizard/form/AddRow';
 import { FieldAnchor, StepForm } from '@/components/wizard/form/StepForm';
 import { SectionCard } from '@/components/wizard/sections/SectionCard';
 import { SECTION_TEXT_FIELD_KEY, SectionEditor } from '@/components/wizard/sections/SectionEditor';
+import { getVisibleSubstances } from '@/domain/documents';
 import type { Attachment } from '@/domain/files';
 import { EXPOSURE_ROUTE_LABELS, GHS_CLASS_LABELS, type Substance } from '@/domain/substances';
 import type { RootNavigation } from '@/navigation/types';
@@ -52,12 +53,10 @@ export function SubstancesStep({ details: { document, sections, substances }, ed
 }
 
 export function ReadOnlySubstancesStep({ details, targetFieldKey }: StepProps) {
-  const section = details.sections.substances;
-  const substances = section.notApplicable ? [] : details.substances;
   return (
     <StepForm targetFieldKey={targetFieldKey}>
-      <SectionCard section={section} />
-      {substances.map((substance) => (
+      <SectionCard section={details.sections.substances} />
+      {getVisibleSubstances(details).map((substance) => (
         <FieldAnchor key={substance.id} fieldKey={substance.id}>
           <SubstanceCard substance={substance} attachments={details.attachments} />
         </FieldAnchor>

@@ -43,7 +43,7 @@ export function ReadOnlyWorkforceStep({ details: { document, crew } }: StepProps
         <CardSegment isFirst={index === 0} isLast={index === crew.length - 1}>
           <ListRow
             title={member.name}
-            subtitle={joinText([member.trade, member.employer, member.phone])}
+            subtitle={joinText([member.trade, member.employer, member.phone], '\n')}
             leading={<Avatar name={member.name} size={40} />}
             trailing={member.id === document.supervisorWorkerId && <Badge label="Supervisor" tone="info" />}
           />
