@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -11,6 +11,8 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { RiskMatrix } from './RiskMatrix';
 import { ScoreSlider } from './ScoreSlider';
+
+const MIN_SUMMARY_WIDTH = 112;
 
 type RiskStage = 'before controls' | 'after controls';
 
@@ -24,6 +26,7 @@ interface RiskCardProps {
 
 export function RiskCard({ stage, likelihood, severity, children }: RiskCardProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const scoreText = joinText(
     [
       likelihood !== null && `Likelihood: ${likelihood} ${LIKELIHOOD_LABELS[likelihood]}`,
@@ -34,7 +37,7 @@ export function RiskCard({ stage, likelihood, severity, children }: RiskCardProp
   return (
     <Card style={children ? styles.editableCard : undefined}>
       <View style={styles.readout}>
-        <View style={styles.summary}>
+        <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
           <AppText role="heading" variant="heading">
             Risk {stage}
           </AppText>
@@ -83,6 +86,6 @@ export function EditableRiskCard({ stage, likelihoodBinding, severityBinding }: 
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   editableCard: { gap: spacing.sm, paddingBottom: spacing.sm },
-  readout: { flexDirection: 'row', gap: spacing.md },
-  summary: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
+  readout: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  summary: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: spacing.sm },
 }));
