@@ -168,6 +168,16 @@ export const scenes: Scene[] = [
       await pressButton(page, /^Changes since version 2/);
       await page.getByText('No differences').waitFor();
       await capture('version-comparison-empty');
+      await pressButton(page, 'Go back');
+      await pressButton(page, /^Risk assessment,/);
+      await pressButton(page, /^High winds, /);
+      await page.getByRole('radio', { name: /^Likelihood before controls: 5/ }).click();
+      await page.getByRole('textbox', { name: 'Controls', exact: true }).fill('Stop work when the wind lifts a sheet.');
+      await pressButton(page, 'Done');
+      await pressButton(page, 'Go back');
+      await pressButton(page, /^Changes since version 2/);
+      await page.getByText('Re-rated').waitFor();
+      await capture('version-comparison-edited');
     },
   },
 ];

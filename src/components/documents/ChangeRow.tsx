@@ -32,10 +32,17 @@ export function ChangeRow({ change }: { change: Change }) {
         </View>
         <Badge label={ratingChanges.length > 0 ? 'Re-rated' : label} tone={tone} icon={icon} />
       </View>
-      {splitLines(summary).map((line, index) => (
-        <AppText key={index} variant="caption" color="textSecondary">
-          {line}
-        </AppText>
+      {splitLines(summary).map((line, index, lines) => (
+        <View key={index} style={styles.summaryLine}>
+          {lines.length > 1 && (
+            <AppText variant="caption" color="textSecondary">
+              •
+            </AppText>
+          )}
+          <AppText variant="caption" color="textSecondary" style={styles.text}>
+            {line}
+          </AppText>
+        </View>
       ))}
       {ratingChanges.map((ratingChange) => (
         <RatingDifference key={ratingChange.label} {...ratingChange} />
@@ -115,6 +122,7 @@ const useStyles = createThemedStyles(({ radius, spacing }) => ({
   row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
+  summaryLine: { flexDirection: 'row', gap: spacing.sm },
   difference: { gap: spacing.xs, marginTop: spacing.xs },
   ratings: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   line: {

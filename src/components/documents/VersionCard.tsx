@@ -39,7 +39,7 @@ export function VersionCard({ version, previousVersion, onOpen, onCompare }: Ver
           <StatusBadge status={status} />
         </View>
         <AppText variant="caption" color="textSecondary">
-          {joinText([reference, approvalText])}
+          {joinText([reference, approvalText], '\n')}
         </AppText>
         {!isBlank(revisionNote) && <AppText style={styles.note}>{revisionNote}</AppText>}
       </Touchable>

@@ -134,7 +134,7 @@ export function HomeScreen() {
         if (documentsQuery.hasNextPage && !documentsQuery.isFetching) void documentsQuery.fetchNextPage();
       }}
       emptyState={renderEmptyState()}
-      floatingButton={hasDocuments && <FloatingButton label="New document" onPress={openNewDocument} />}
+      floatingButton={hasDocuments && !error && <FloatingButton label="New document" onPress={openNewDocument} />}
     />
   );
 }
