@@ -91,7 +91,7 @@ test('keeps the values of two copies of one form apart', async () => {
   ]);
 });
 
-// iOS writes every stream this way, and patches/ changes how pdf-lib finds its end.
+// Apple's PDF writer stores every stream this way.
 test('keeps a stream whose length is an indirect object intact', async () => {
   const operators = 'BT /F 12 Tf 50 400 Td (Steam beam team) Tj ET';
   const objects = [
