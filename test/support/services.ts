@@ -1,7 +1,7 @@
 import { getDocumentContent } from '@/database/documentContent';
 import { insertRows } from '@/database/insertRows';
+import { getWorkerSearchText } from '@/database/workers';
 import { EMPTY_HAZARD_TEXT } from '@/domain/defaults';
-import { normalizeSearchText } from '@/domain/text';
 import { approveDocument } from '@/services/documents/changeStatus';
 import { createDocument } from '@/services/documents/createDocument';
 import { markRestNotApplicable, updateHazard } from '@/services/documents/editHazards';
@@ -73,8 +73,7 @@ export async function createApprovedDocument(context, jobOverrides = {}) {
 
 export async function insertWorker(context, overrides = {}) {
   const worker = { ...buildCrewMember({ id: context.generateId() }), notes: '', archived: false, ...overrides };
-  const searchText = normalizeSearchText(`${worker.name} ${worker.trade} ${worker.employer}`);
-  await insertRows(context.database, 'workers', [{ ...worker, searchText }]);
+  await insertRows(context.database, 'workers', [{ ...worker, searchText: getWorkerSearchText(worker) }]);
   return worker;
 }
 

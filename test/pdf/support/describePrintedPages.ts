@@ -4,6 +4,7 @@ import { getPrintGeometry } from '@/pdf/geometry';
 import {
   buildApprovedFixture,
   buildMarkupFixture,
+  buildMultilingualFixture,
   buildOversizedFixture,
   buildUnscoredFixture,
   LOGO_SIZE,
@@ -242,7 +243,9 @@ function declareOversizedTests(pdf) {
   test('prints a long company name and address in full on the cover', () => {
     expect(removeSpaces(pdf.pages[0].text)).toContain(removeSpaces(`${LONG_COMPANY_NAME} · ${LONG_ADDRESS}`));
   });
+}
 
+function declareLanguageTests(pdf) {
   test.each(['Polish', 'Vietnamese', 'Greek', 'Chinese'])('keeps %s text searchable', (language) => {
     expect(pdf.text.normalize('NFKC')).toContain(TEXT_BY_LANGUAGE[language]);
   });
@@ -276,4 +279,10 @@ export function describePrintedPages(renderPdf, engine) {
   describeFixture('an unscored draft JHA', buildUnscoredFixture, print, declareUnscoredTests);
   describeFixture('a document with oversized content', buildOversizedFixture, print, declareOversizedTests);
   describeFixture('an SWMS with markup in every field', buildMarkupFixture, print, declareMarkupTests);
+}
+
+/** Needs Arabic and Chinese system fonts. */
+export function describePrintedLanguages(renderPdf, engine) {
+  const print = (fixture) => printFixture(fixture, renderPdf, engine);
+  describeFixture(`a document in five languages, in ${engine}`, buildMultilingualFixture, print, declareLanguageTests);
 }

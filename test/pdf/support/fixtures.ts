@@ -148,6 +148,11 @@ export function buildUnscoredFixture() {
   };
 }
 
+export function buildMultilingualFixture() {
+  const sections = { preStart: { body: Object.values(TEXT_BY_LANGUAGE).join('\n') } };
+  return { content: buildContent({ sections, hazards: [buildHazard()] }), company: buildCompany(), files: {} };
+}
+
 export function buildOversizedFixture() {
   const hazards = Array.from({ length: 150 }, (_, index) =>
     buildHazard({
@@ -161,10 +166,7 @@ export function buildOversizedFixture() {
   return {
     content: buildContent({
       document: { status: 'InReview' },
-      sections: {
-        access: { body: LONG_WORD },
-        preStart: { body: Object.values(TEXT_BY_LANGUAGE).join('\n') },
-      },
+      sections: { access: { body: LONG_WORD } },
       hazards: [longControl, ...hazards, buildHazard({ id: 'word', title: LONG_WORD })],
     }),
     company: buildCompany({ name: LONG_COMPANY_NAME, address: LONG_ADDRESS }),
