@@ -101,7 +101,7 @@ export const SECTION_GUIDANCE: Record<SectionKey, SectionGuidance> = {
       'On hearing the alarm, stop work and go to the assembly point.',
       'The supervisor counts everyone and reports anyone missing.',
       'A first aid kit and a charged phone are kept at the work area.',
-      'One person meets the emergency services at the entrance.',
+      'One person calls the emergency services and meets them at the entrance.',
       'Injuries and near misses are reported to the supervisor at once.',
     ],
   },

@@ -49,10 +49,10 @@ describe('job templates', () => {
     expect(getIds(JOB_TEMPLATES.filter(({ steps }) => steps.length < 6 || steps.length > 9))).toEqual([]);
   });
 
-  it('gives every template seven to twelve hazards', () => {
+  it('gives every template seven to fourteen hazards', () => {
     const invalidTemplates = JOB_TEMPLATES.filter((template) => {
       const hazardCount = getHazardIds(template).length;
-      return hazardCount < 7 || hazardCount > 12;
+      return hazardCount < 7 || hazardCount > 14;
     });
     expect(getIds(invalidTemplates)).toEqual([]);
   });

@@ -68,7 +68,7 @@ export const BIOLOGICAL_HAZARDS: BuiltInHazard[] = [
       ['administrative', 'Disinfect and flush new or idle pipework before it goes into use.'],
       ['ppe', 'Wear a powered particle respirator for work that makes spray.'],
     ],
-    ppe: ['respirator'],
+    ppe: [],
   },
   {
     id: 'biological.sharps',
@@ -78,9 +78,15 @@ export const BIOLOGICAL_HAZARDS: BuiltInHazard[] = [
     synonyms: ['sharps', 'syringes', 'needlestick', 'blood', 'bloodborne pathogens'],
     controls: [
       ['engineering', 'Pick up needles with tongs and put them straight into a sharps container.'],
-      ['administrative', 'Search with a torch first; never reach where you cannot see or press down on waste bags.'],
+      [
+        'administrative',
+        'Light the area and look first; never reach where you cannot see or press down on waste bags.',
+      ],
       ['administrative', 'Clean body fluids with a spill kit and disinfectant.'],
-      ['administrative', 'Wash a needle wound under running water without scrubbing and get medical help at once.'],
+      [
+        'administrative',
+        'Wash a needle wound with soap and running water, without scrubbing, and get medical help at once.',
+      ],
       ['ppe', 'Wear puncture-resistant gloves over disposable ones.'],
     ],
     ppe: ['gloves'],
@@ -90,12 +96,28 @@ export const BIOLOGICAL_HAZARDS: BuiltInHazard[] = [
     title: 'Snakes, spiders and insects',
     harm: 'Poisoning, allergic shock or tick-borne disease.',
     atRisk: ['Operatives'],
-    synonyms: ['wasps', 'bees', 'ticks', 'Lyme disease', 'stings', 'mosquitoes'],
+    synonyms: [
+      'wasps',
+      'bees',
+      'ticks',
+      'Lyme disease',
+      'stings',
+      'mosquitoes',
+      'anaphylaxis',
+      'epinephrine',
+      'snakebite',
+    ],
     controls: [
       ['eliminate', 'Have nests and snakes removed by a specialist before work starts.'],
       ['administrative', 'Look before reaching into pits or stacks, use repellent and check for ticks after work.'],
-      ['administrative', 'Find out who carries an adrenaline injector and where it is kept.'],
-      ['administrative', 'After a snake bite or breathing difficulty, keep the person still and call an ambulance.'],
+      [
+        'administrative',
+        'Know who carries an adrenaline injector; for a severe reaction, use it and call an ambulance.',
+      ],
+      [
+        'administrative',
+        'After a snake bite, keep the person still, call an ambulance and give the first aid taught locally.',
+      ],
       ['ppe', 'Wear boots, gloves, long sleeves and long trousers.'],
     ],
     ppe: ['gloves', 'safetyFootwear', 'coveralls'],
@@ -108,7 +130,10 @@ export const BIOLOGICAL_HAZARDS: BuiltInHazard[] = [
     synonyms: ['giant hogweed', 'poison ivy', 'poison oak', 'sap', 'thorns'],
     controls: [
       ['isolate', 'Identify and tape off harmful plants before clearing.'],
-      ['administrative', 'Never strim or burn them; wash sap off at once and keep that skin out of the sun.'],
+      [
+        'administrative',
+        'Never burn them or use a line trimmer; wash sap off at once and keep that skin out of the sun.',
+      ],
       ['ppe', 'Wear waterproof gloves, eye protection and clothing that covers the arms and legs.'],
     ],
     ppe: ['gloves', 'eyeProtection', 'coveralls'],

@@ -63,6 +63,7 @@ export const FACILITIES_HAZARDS: BuiltInHazard[] = [
     controls: [
       ['isolate', 'Barrier off landings and lock off the drive before reaching into machinery.'],
       ['engineering', 'Fit the pit prop or restraint before working beneath a car.'],
+      ['administrative', 'Allow only qualified lift technicians into the shaft, pit or machine space.'],
       ['administrative', 'Prove the stop switch, door lock and inspection control before entering the shaft.'],
     ],
     ppe: [],
@@ -92,7 +93,7 @@ export const FACILITIES_HAZARDS: BuiltInHazard[] = [
       ['administrative', 'Use a platform to reach canopies; never stand on appliances.'],
       ['ppe', 'Wear heat-resistant gauntlets and a face shield when draining oil.'],
     ],
-    ppe: ['gloves', 'faceShield'],
+    ppe: ['gloves'],
   },
   {
     id: 'facilities.workstation',
@@ -103,7 +104,7 @@ export const FACILITIES_HAZARDS: BuiltInHazard[] = [
     controls: [
       ['engineering', 'Provide an adjustable chair, and a separate keyboard and mouse for laptops.'],
       ['engineering', 'Set the top of the screen at eye level, away from glare.'],
-      ['administrative', 'Take short, frequent breaks away from the screen.'],
+      ['administrative', 'Break up each hour of screen work with a different task or a short rest.'],
     ],
     ppe: [],
   },

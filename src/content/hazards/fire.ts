@@ -6,12 +6,16 @@ export const FIRE_HAZARDS: BuiltInHazard[] = [
     title: 'Gas cylinders',
     harm: 'Fire or explosion from leaking or heated cylinders.',
     atRisk: ['Operatives', 'Other trades', 'Public'],
-    synonyms: ['LPG', 'propane', 'acetylene', 'oxygen', 'gas bottles'],
+    synonyms: ['LPG', 'propane', 'acetylene', 'oxygen', 'gas bottles', 'compressed gas'],
     controls: [
       ['isolate', 'Store cylinders upright in a locked outdoor cage, with oxygen apart from fuel gas.'],
       ['engineering', 'Secure cylinders in use upright, away from heat, drains and basements.'],
       ['administrative', 'Check hoses and joints with leak detection fluid before lighting up.'],
       ['administrative', 'Close cylinder valves at every break and return cylinders to the store after the shift.'],
+      [
+        'administrative',
+        'Transport cylinders upright and secured in an open or ventilated vehicle, with the valves shut.',
+      ],
     ],
     ppe: [],
   },
@@ -24,23 +28,30 @@ export const FIRE_HAZARDS: BuiltInHazard[] = [
     controls: [
       ['substitute', 'Use cold cutting, bolted joints or press fittings.'],
       ['isolate', 'Remove combustibles, including those behind and below, and cover the rest with fire blankets.'],
+      [
+        'administrative',
+        'Confirm that no flammable vapour or residue is present and, outdoors, that no fire ban applies.',
+      ],
       ['administrative', 'Work under a hot work permit with an extinguisher within reach.'],
       ['administrative', 'Keep a fire watch during the work and for the period on the permit afterwards.'],
-      ['ppe', 'Wear heat-resistant gloves and flame-retardant clothing.'],
+      ['ppe', 'Wear eye protection, heat-resistant gloves and flame-retardant clothing.'],
     ],
-    ppe: ['gloves', 'coveralls'],
+    ppe: ['gloves', 'coveralls', 'eyeProtection'],
   },
   {
     id: 'fire.flammable-liquids',
     title: 'Flammable liquids and vapour',
     harm: 'Flash fire or explosion.',
     atRisk: ['Operatives', 'Other trades', 'Occupants'],
-    synonyms: ['solvent', 'thinners', 'contact adhesive', 'petrol', 'gasoline'],
+    synonyms: ['solvent', 'thinners', 'contact adhesive', 'petrol', 'gasoline', 'vapor'],
     controls: [
       ['substitute', 'Use a water-based or higher flash point product.'],
       ['isolate', "Keep stock in a locked, ventilated cabinet and take out only one shift's supply."],
       ['engineering', 'Ventilate at low level with a fan rated for flammable atmospheres.'],
-      ['administrative', 'Put out pilot lights, ban ignition sources and keep used rags in a lidded metal bin.'],
+      [
+        'administrative',
+        'Shut off the gas to pilot lights, ban ignition sources and keep used rags in a lidded metal bin.',
+      ],
     ],
     ppe: [],
   },
@@ -80,6 +91,7 @@ export const FIRE_HAZARDS: BuiltInHazard[] = [
     synonyms: ['fire exit', 'egress', 'evacuation', 'means of escape'],
     controls: [
       ['engineering', 'Provide a signed, lit alternative before closing any escape route.'],
+      ['engineering', 'Keep an extinguisher and a means of raising the alarm at a signed point on each floor.'],
       ['administrative', 'Walk the routes each shift to confirm that they are clear and the doors open.'],
       ['administrative', 'Brief everyone on route changes and test that the alarm is heard in every work area.'],
     ],
@@ -122,6 +134,10 @@ export const FIRE_HAZARDS: BuiltInHazard[] = [
     controls: [
       ['engineering', 'Fit flashback arresters and non-return valves to both gas lines.'],
       ['administrative', 'Purge each hose before lighting and keep oil and grease off oxygen fittings.'],
+      [
+        'administrative',
+        'After a flashback, close the cylinder valves if it is safe to do so and watch for a cylinder heating up.',
+      ],
       ['administrative', 'If a cylinder heats up or is in a fire, evacuate and call the fire service; do not move it.'],
     ],
     ppe: [],

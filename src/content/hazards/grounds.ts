@@ -12,9 +12,9 @@ export const GROUNDS_HAZARDS: BuiltInHazard[] = [
       ['engineering', 'Check the chain brake, catcher and tension before starting.'],
       ['administrative', 'Use trained operators, with a second person and a bleeding control kit nearby.'],
       ['administrative', 'Hold the saw in both hands, below shoulder height, and keep the bar tip clear.'],
-      ['ppe', 'Wear chainsaw trousers, boots and gloves, and a helmet with visor and earmuffs.'],
+      ['ppe', 'Wear chainsaw trousers, boots and gloves, safety glasses, and a helmet with visor and earmuffs.'],
     ],
-    ppe: ['hardHat', 'faceShield', 'hearingProtection', 'gloves', 'safetyFootwear', 'coveralls'],
+    ppe: ['hardHat', 'faceShield', 'hearingProtection', 'gloves', 'safetyFootwear', 'coveralls', 'eyeProtection'],
   },
   {
     id: 'grounds.felling',
@@ -40,6 +40,7 @@ export const GROUNDS_HAZARDS: BuiltInHazard[] = [
     controls: [
       ['substitute', 'Work from the ground with a pole saw, or from a powered platform.'],
       ['engineering', 'Use two independent, load-tested anchor points and keep ropes clear of the cut.'],
+      ['administrative', 'Stay out of any tree near a power line until the network operator has made the line safe.'],
       ['administrative', 'Keep a second climber on the ground with a rescue kit ready.'],
       ['ppe', 'Wear a tree climbing harness and a helmet with a chin strap.'],
     ],
@@ -54,17 +55,27 @@ export const GROUNDS_HAZARDS: BuiltInHazard[] = [
     controls: [
       ['isolate', 'Remove the key and wait for the rotor to stop before opening any cover.'],
       ['engineering', 'Test the stop bar before use and aim the chute away from people.'],
+      ['administrative', 'Use trained operators working in pairs, and never put a hand or foot into the infeed.'],
       ['administrative', 'Feed from the side, butt end first, using a push stick; keep ropes away from the infeed.'],
-      ['ppe', 'Wear a visor, hearing protection and close-fitting gloves without cuffs.'],
+      ['ppe', 'Wear a helmet with visor, safety glasses, hearing protection and close-fitting gloves without cuffs.'],
     ],
-    ppe: ['faceShield', 'hearingProtection', 'gloves'],
+    ppe: ['faceShield', 'hearingProtection', 'gloves', 'hardHat', 'eyeProtection'],
   },
   {
     id: 'grounds.mower',
     title: 'Mowers and brush cutters',
     harm: 'Cuts from blades, or injury from thrown stones.',
     atRisk: ['Operatives', 'Public'],
-    synonyms: ['strimmer', 'whipper snipper', 'weed whacker', 'line trimmer', 'hedge trimmer'],
+    synonyms: [
+      'strimmer',
+      'whipper snipper',
+      'weed whacker',
+      'line trimmer',
+      'hedge trimmer',
+      'brushcutter',
+      'weed eater',
+      'slasher',
+    ],
     controls: [
       ['isolate', "Stop cutting when anyone comes within the maker's safety distance."],
       ['engineering', 'Keep guards, deflectors and operator presence switches working.'],
@@ -81,8 +92,15 @@ export const GROUNDS_HAZARDS: BuiltInHazard[] = [
     synonyms: ['ATV', 'quad bike', 'ride-on mower', 'side-by-side', 'UTV', 'banks'],
     controls: [
       ['substitute', 'Use a remote-controlled or hand-held machine on steep banks and beside water.'],
-      ['engineering', 'Use rollover protection, and wear the seat belt on machines built with one.'],
+      [
+        'engineering',
+        'Keep the roll bar raised and the seat belt fastened; never wear a belt on a quad or with the bar folded.',
+      ],
       ['administrative', "Measure slopes against the maker's limit and stay off them when wet."],
+      [
+        'administrative',
+        'Use trained riders, carry no passengers on a quad and check local rules on crush protection devices.',
+      ],
       ['ppe', 'Wear a vehicle helmet on a quad bike.'],
     ],
     ppe: [],

@@ -6,10 +6,24 @@ export const LIFTING_HAZARDS: BuiltInHazard[] = [
     title: 'Suspended loads',
     harm: 'Death from a load that drops or swings.',
     atRisk: ['Operatives', 'Other trades', 'Public'],
-    synonyms: ['crane lift', 'rigging', 'dogging', 'slinging', 'line of fire'],
+    synonyms: [
+      'crane lift',
+      'rigging',
+      'dogging',
+      'slinging',
+      'line of fire',
+      'dogman',
+      'rigger',
+      'signal person',
+      'banksman',
+    ],
     controls: [
       ['isolate', "Clear and barrier off the load's route so that it passes over nobody."],
       ['engineering', 'Sling above the centre of gravity and carry loose items in a rated container.'],
+      [
+        'administrative',
+        'Use a qualified operator, slinger and signaller who hold any licence that local rules require.',
+      ],
       ['administrative', 'Follow a lift plan, with one signaller and a trial lift just clear of the ground.'],
       ['ppe', 'Wear a hard hat in the lifting area.'],
     ],
@@ -20,8 +34,9 @@ export const LIFTING_HAZARDS: BuiltInHazard[] = [
     title: 'Crane overturning',
     harm: 'Multiple deaths from overload or ground failure.',
     atRisk: ['Operatives', 'Other trades', 'Public'],
-    synonyms: ['mobile crane', 'outriggers', 'HIAB', 'lorry loader', 'boom truck'],
+    synonyms: ['mobile crane', 'outriggers', 'HIAB', 'lorry loader', 'boom truck', 'Franna', 'pick and carry'],
     controls: [
+      ['isolate', 'Barrier off the outriggers and the area that the counterweight sweeps.'],
       ['engineering', 'Extend outriggers as the load chart specifies, on mats sized for the ground.'],
       ['engineering', 'Keep the rated capacity limiter working and never override it.'],
       ['administrative', 'Check for drains, basements and backfill under the crane position.'],
@@ -65,6 +80,7 @@ export const LIFTING_HAZARDS: BuiltInHazard[] = [
     controls: [
       ['isolate', 'Keep people out from under the boom and away from the landing area.'],
       ['engineering', 'Level the machine, lower its stabilisers and use the attachment made for the load.'],
+      ['administrative', 'Use a trained operator who checks the machine each shift and wears the seat belt.'],
       ['administrative', "Keep within that attachment's load chart and travel with the boom low and retracted."],
       ['administrative', 'Never lift a person on the forks, a pallet or a bucket.'],
     ],
@@ -75,7 +91,7 @@ export const LIFTING_HAZARDS: BuiltInHazard[] = [
     title: 'Hoists and gin wheels',
     harm: 'Falls at landings, or injury from a falling load.',
     atRisk: ['Operatives', 'Other trades'],
-    synonyms: ['material hoist', 'chain block', 'pulley', 'winch', 'ladder hoist'],
+    synonyms: ['material hoist', 'chain block', 'pulley', 'winch', 'ladder hoist', 'gin wheel'],
     controls: [
       ['isolate', 'Enclose the base and keep landing gates shut except when loading.'],
       ['engineering', 'Use a hoist or wheel with an automatic brake, fixed to a support rated for the load.'],

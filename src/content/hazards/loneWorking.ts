@@ -47,7 +47,7 @@ export const LONE_WORKING_HAZARDS: BuiltInHazard[] = [
     atRisk: ['Operatives', 'Other trades', 'Public'],
     synonyms: ['intoxication', 'drowsiness', 'substance abuse', 'fit for duty'],
     controls: [
-      ['administrative', 'Ask workers to report medicines that cause drowsiness, in confidence, before starting.'],
+      ['administrative', 'Ask workers to say, in confidence, if a medicine could make their work unsafe.'],
       ['administrative', 'Speak to each person at the start of the shift to check for impairment.'],
       ['administrative', 'Take anyone who appears impaired off the work and get them home without driving.'],
     ],
@@ -60,6 +60,10 @@ export const LONE_WORKING_HAZARDS: BuiltInHazard[] = [
     atRisk: ['Operatives', 'Other trades'],
     synonyms: ['apprentice', 'trainee', 'new starter', 'work experience'],
     controls: [
+      [
+        'administrative',
+        'Check local age limits before a young worker goes on a roof, into a trench or on to plant or power saws.',
+      ],
       ['administrative', 'Pair each new worker with a named, experienced person.'],
       ['administrative', 'List the tools and tasks that they may not use or do until trained.'],
       ['administrative', 'Watch them do each task correctly before they do it unsupervised.'],

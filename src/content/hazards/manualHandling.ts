@@ -6,7 +6,7 @@ export const MANUAL_HANDLING_HAZARDS: BuiltInHazard[] = [
     title: 'Lifting and carrying',
     harm: 'Back injury, strains or crushed hands and feet.',
     atRisk: ['Operatives'],
-    synonyms: ['manual handling', 'manual tasks', 'heavy lifting', 'MSD', 'ergonomics'],
+    synonyms: ['manual handling', 'manual tasks', 'heavy lifting', 'MSD', 'ergonomics', 'material handling'],
     controls: [
       ['eliminate', 'Have materials delivered to the point of use.'],
       ['substitute', 'Order smaller packs or lighter units.'],
@@ -21,7 +21,7 @@ export const MANUAL_HANDLING_HAZARDS: BuiltInHazard[] = [
     title: 'Carrying sheets and long items',
     harm: 'Strains, or injury from toppling boards and swinging ends.',
     atRisk: ['Operatives', 'Other trades'],
-    synonyms: ['plasterboard', 'drywall', 'gyprock', 'plywood', 'pipes', 'awkward loads'],
+    synonyms: ['plasterboard', 'drywall', 'gyprock', 'plywood', 'pipes', 'awkward loads', 'sheetrock', 'lumber'],
     controls: [
       ['substitute', 'Order smaller sheets or shorter lengths for tight routes.'],
       ['engineering', 'Move sheets on a board trolley and raise them with a panel lifter.'],

@@ -6,7 +6,15 @@ export const PLANT_HAZARDS: BuiltInHazard[] = [
     title: 'Struck by moving plant',
     harm: 'Death or crush injuries from site vehicles.',
     atRisk: ['Operatives', 'Other trades', 'Visitors'],
-    synonyms: ['mobile plant', 'heavy equipment', 'run over', 'traffic management', 'people plant interface'],
+    synonyms: [
+      'mobile plant',
+      'heavy equipment',
+      'run over',
+      'traffic management',
+      'people plant interface',
+      'struck-by',
+      'bobcat',
+    ],
     controls: [
       ['isolate', 'Separate walkways from vehicle routes with barriers and marked crossings.'],
       ['engineering', 'Keep beacons, mirrors and cameras clean and working.'],
@@ -29,7 +37,7 @@ export const PLANT_HAZARDS: BuiltInHazard[] = [
       ['isolate', 'Keep people on foot out of the reversing area.'],
       ['engineering', 'Use vehicles with reversing cameras and alarms.'],
       ['administrative', 'Use a trained signaller who stands clear of the path; stop when they are out of sight.'],
-      ['ppe', 'Have the signaller wear high-visibility clothing.'],
+      ['ppe', 'Wear high-visibility clothing wherever vehicles reverse.'],
     ],
     ppe: ['hiVis'],
   },
@@ -38,7 +46,7 @@ export const PLANT_HAZARDS: BuiltInHazard[] = [
     title: 'Slewing excavators',
     harm: 'Crushing by a bucket or counterweight.',
     atRisk: ['Operatives', 'Other trades'],
-    synonyms: ['digger', 'swing radius', 'backhoe', 'tail swing', '360'],
+    synonyms: ['digger', 'swing radius', 'backhoe', 'tail swing', '360', 'trackhoe'],
     controls: [
       ['substitute', 'Use a zero-tail-swing machine in tight spaces.'],
       ['isolate', 'Barrier off the full swing radius, including gaps beside walls.'],
@@ -56,6 +64,10 @@ export const PLANT_HAZARDS: BuiltInHazard[] = [
       ['engineering', 'Use machines with rollover protection raised and locked, and wear the seat belt.'],
       ['engineering', 'Grade haul routes and build earth banks along drops.'],
       ['administrative', "Keep within the maker's slope limit and travel straight up and down with the load low."],
+      [
+        'administrative',
+        'Keep dumpers off spoil heaps, and never fill a skip above its rim or so that it blocks the view.',
+      ],
     ],
     ppe: [],
   },
@@ -77,7 +89,16 @@ export const PLANT_HAZARDS: BuiltInHazard[] = [
     title: 'Passing road traffic',
     harm: 'Death or serious injury from a vehicle entering the works.',
     atRisk: ['Operatives', 'Public', 'Drivers'],
-    synonyms: ['roadworks', 'work zone', 'highway', 'flagger', 'traffic control', 'live lane'],
+    synonyms: [
+      'roadworks',
+      'work zone',
+      'highway',
+      'flagger',
+      'traffic control',
+      'live lane',
+      'traffic controller',
+      'stop-go',
+    ],
     controls: [
       ['eliminate', 'Close the road or lane and divert traffic.'],
       ['isolate', 'Protect the work area with barriers and an empty buffer zone.'],
@@ -92,7 +113,7 @@ export const PLANT_HAZARDS: BuiltInHazard[] = [
     title: 'Tipping loads',
     harm: 'Crushing from an overturning tipper or a discharged load.',
     atRisk: ['Operatives', 'Drivers'],
-    synonyms: ['dump truck', 'tip truck', 'tailgate', 'raised body'],
+    synonyms: ['dump truck', 'tip truck', 'tailgate', 'raised body', 'tipper'],
     controls: [
       ['isolate', 'Keep people and vehicles beyond the distance that the raised body could fall.'],
       ['administrative', 'Tip on firm, level ground with nothing overhead, and lower the body before moving off.'],
@@ -108,7 +129,7 @@ export const PLANT_HAZARDS: BuiltInHazard[] = [
     synonyms: ['rollaway', 'parking', 'handbrake', 'unauthorised operator'],
     controls: [
       ['isolate', 'Remove keys and lock cabs whenever plant is left.'],
-      ['engineering', 'Park on level ground with the brake on and attachments lowered; chock wheels on slopes.'],
+      ['administrative', 'Park on level ground with the brake on and attachments lowered; chock wheels on slopes.'],
       ['administrative', 'Issue keys only to operators whose training has been checked.'],
     ],
     ppe: [],
@@ -134,6 +155,7 @@ export const PLANT_HAZARDS: BuiltInHazard[] = [
     synonyms: ['boom pump', 'line pump', 'hose whip', 'blockage'],
     controls: [
       ['isolate', "Keep everyone beyond the end hose's reach during priming, restarts and cleaning."],
+      ['engineering', "Set a boom pump's outriggers on mats on firm ground, clear of overhead lines and excavations."],
       [
         'engineering',
         'Pin every coupling, keep the hopper grille shut and put no metal fitting on a hanging end hose.',

@@ -32,7 +32,7 @@ export const PUBLIC_HAZARDS: BuiltInHazard[] = [
     title: 'Obstructed footways',
     harm: 'Pedestrians tripping or being forced into traffic.',
     atRisk: ['Public'],
-    synonyms: ['pavement', 'sidewalk', 'footpath', 'diversion', 'wheelchair access'],
+    synonyms: ['pavement', 'sidewalk', 'footpath', 'diversion', 'wheelchair access', 'pedestrians'],
     controls: [
       ['isolate', 'Provide a continuous barriered route that is wide enough for a wheelchair.'],
       ['engineering', 'Fit ramps at kerbs, lighting at night and a low rail that a cane can detect.'],
@@ -79,7 +79,7 @@ export const PUBLIC_HAZARDS: BuiltInHazard[] = [
       ['administrative', 'Sign visitors in, brief them and escort them throughout.'],
       ['ppe', 'Issue a hard hat, high-visibility vest and safety footwear before they enter work areas.'],
     ],
-    ppe: ['hardHat', 'hiVis', 'safetyFootwear'],
+    ppe: [],
   },
   {
     id: 'public.other-trades',

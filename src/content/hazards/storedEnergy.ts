@@ -8,7 +8,10 @@ export const STORED_ENERGY_HAZARDS: BuiltInHazard[] = [
     atRisk: ['Operatives'],
     synonyms: ['lockout tagout', 'LOTO', 'isolation', 'automatic restart', 'unjamming'],
     controls: [
-      ['isolate', 'Lock off every energy source, with a personal lock for each worker.'],
+      [
+        'isolate',
+        'Lock off every energy source with a personal lock each; never rely on a stop button or an interlock.',
+      ],
       ['engineering', 'Vent pressure, let moving parts stop and block anything that could fall or turn.'],
       ['administrative', 'Try the start control to prove the isolation before reaching in.'],
       ['administrative', 'Refit guards and account for everyone before removing locks.'],

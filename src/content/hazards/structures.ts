@@ -10,6 +10,10 @@ export const STRUCTURES_HAZARDS: BuiltInHazard[] = [
     controls: [
       ['substitute', 'Demolish by long-reach or remote-controlled machine so that nobody works inside.'],
       ['isolate', 'Fence an exclusion zone that covers the collapse and debris area.'],
+      [
+        'administrative',
+        'Get written confirmation that services are disconnected and asbestos is removed before starting.',
+      ],
       ['administrative', "Follow the sequence in an engineer's survey and stop if the structure differs from it."],
       ['administrative', 'Clear debris from floors as it falls and leave no unstable part at the end of a shift.'],
     ],
@@ -20,7 +24,7 @@ export const STRUCTURES_HAZARDS: BuiltInHazard[] = [
     title: 'Removing a load-bearing wall',
     harm: 'Crushing when the floor or masonry above drops.',
     atRisk: ['Operatives', 'Occupants'],
-    synonyms: ['knock through', 'structural opening', 'lintel', 'acrow', 'needling'],
+    synonyms: ['knock through', 'structural opening', 'lintel', 'acrow', 'needling', 'shoring', 'header'],
     controls: [
       ['isolate', 'Empty and close the rooms above and beside the opening.'],
       ['engineering', "Install props and needles to an engineer's design on a base that will bear them."],

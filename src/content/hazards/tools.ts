@@ -6,10 +6,14 @@ export const TOOLS_HAZARDS: BuiltInHazard[] = [
     title: 'Grinders and cut-off saws',
     harm: 'Deep cuts or eye injury from kickback or a bursting disc.',
     atRisk: ['Operatives', 'Other trades'],
-    synonyms: ['angle grinder', 'abrasive wheel', 'disc cutter', 'demo saw', 'quick cut'],
+    synonyms: ['angle grinder', 'abrasive wheel', 'disc cutter', 'demo saw', 'quick cut', 'Stihl saw', 'concrete saw'],
     controls: [
       ['substitute', 'Use shears, a block splitter or a band saw where they will do the job.'],
       ['engineering', 'Keep the guard and side handle fitted and clamp the workpiece.'],
+      [
+        'engineering',
+        'Cut masonry only with a water feed or extraction, and screen sparks from anything that can burn.',
+      ],
       ['administrative', "Fit an undamaged disc made for the material and rated at or above the tool's speed."],
       [
         'administrative',
@@ -39,17 +43,18 @@ export const TOOLS_HAZARDS: BuiltInHazard[] = [
     title: 'Nail guns and cartridge tools',
     harm: 'Penetrating wounds from a misfired or deflected fixing.',
     atRisk: ['Operatives', 'Other trades'],
-    synonyms: ['nailer', 'powder-actuated', 'explosive power tool', 'shot firing'],
+    synonyms: ['nailer', 'powder-actuated', 'explosive power tool', 'shot firing', 'Ramset', 'Hilti gun'],
     controls: [
       ['isolate', 'Clear people from behind and beside the surface being fixed.'],
       ['engineering', 'Use a sequential trigger and never tie back the nose contact.'],
       [
         'administrative',
-        'Keep your free hand well away from the nose and carry the tool with your finger off the trigger.',
+        'Use trained operators, who keep the free hand away from the nose and never carry with the trigger held.',
       ],
+      ['administrative', 'Disconnect the air, gas or battery before clearing a jam, and never leave a tool loaded.'],
       [
         'administrative',
-        "Remove the power source before clearing a jam; follow the maker's wait time after a misfire.",
+        "After a cartridge misfire, hold the tool against the work for the maker's wait time before unloading.",
       ],
       ['ppe', 'Wear impact-rated eye protection and hearing protection.'],
     ],

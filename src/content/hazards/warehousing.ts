@@ -6,12 +6,19 @@ export const WAREHOUSING_HAZARDS: BuiltInHazard[] = [
     title: 'Forklift trucks',
     harm: 'Death or crush injuries from a collision or tip-over.',
     atRisk: ['Operatives', 'Other trades', 'Drivers', 'Visitors'],
-    synonyms: ['FLT', 'fork truck', 'lift truck', 'reach truck', 'powered industrial truck'],
+    synonyms: ['FLT', 'fork truck', 'lift truck', 'reach truck', 'powered industrial truck', 'order picker'],
     controls: [
       ['isolate', 'Keep people on foot behind barriers and close aisles while trucks work in them.'],
       ['engineering', 'Limit truck speed and fit mirrors at blind corners.'],
-      ['administrative', 'Use authorised drivers who check the truck each shift and wear the seat belt.'],
+      [
+        'administrative',
+        'Use trained, authorised drivers who check the truck each shift and wear the belt on a seated truck.',
+      ],
       ['administrative', 'Travel with the forks low, and reverse when the load blocks the view.'],
+      [
+        'administrative',
+        'Keep within the capacity plate, carry no passengers and never lift a person on the forks or a pallet.',
+      ],
       ['ppe', 'Wear high-visibility clothing in truck areas.'],
     ],
     ppe: ['hiVis'],
@@ -96,7 +103,7 @@ export const WAREHOUSING_HAZARDS: BuiltInHazard[] = [
       ['administrative', 'Switch off the charger before connecting or disconnecting, and use insulated tools.'],
       ['ppe', 'Wear a face shield and acid-resistant gloves when topping up.'],
     ],
-    ppe: ['faceShield', 'gloves'],
+    ppe: [],
   },
   {
     id: 'warehousing.mezzanine',

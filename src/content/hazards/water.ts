@@ -6,13 +6,17 @@ export const WATER_HAZARDS: BuiltInHazard[] = [
     title: 'Fall into water',
     harm: 'Drowning or cold water shock.',
     atRisk: ['Operatives'],
-    synonyms: ['river', 'canal', 'dock', 'pond', 'lagoon', 'PFD', 'over water'],
+    synonyms: ['river', 'canal', 'dock', 'pond', 'lagoon', 'PFD', 'over water', 'life vest'],
     controls: [
       ['isolate', "Fit guard rails along the water's edge and round platforms."],
       ['administrative', 'Keep a lifebuoy, throw line and means of climbing out at the work position.'],
       [
         'administrative',
         'Work with a second person, and have a crewed rescue boat for work over deep or moving water.',
+      ],
+      [
+        'administrative',
+        'In a powered platform over water, decide beforehand whether to clip on, as a lanyard can hold you under.',
       ],
       ['ppe', 'Wear a fastened life jacket that will turn an unconscious wearer face up.'],
     ],
@@ -58,7 +62,7 @@ export const WATER_HAZARDS: BuiltInHazard[] = [
       ['administrative', 'Inspect for seepage and movement before each shift and leave at the trigger level.'],
       ['ppe', 'Wear a life jacket when working on the perimeter.'],
     ],
-    ppe: ['lifeJacket'],
+    ppe: [],
   },
   {
     id: 'water.diving',

@@ -29,7 +29,7 @@ export const WEATHER_HAZARDS: BuiltInHazard[] = [
       ['administrative', 'Set work and rest periods, and build up new or returning workers over several days.'],
       [
         'administrative',
-        'Work in pairs; if someone is confused or collapses, call an ambulance and cool them at once.',
+        'Work in pairs; if someone is confused or collapses, call an ambulance and cool them with water or ice.',
       ],
     ],
     ppe: [],
@@ -106,7 +106,7 @@ export const WEATHER_HAZARDS: BuiltInHazard[] = [
     atRisk: ['Operatives', 'Other trades', 'Drivers'],
     synonyms: ['mist', 'low sun', 'dust storm', 'whiteout'],
     controls: [
-      ['engineering', 'Switch on vehicle lights and beacons, and light the crossings.'],
+      ['administrative', 'Switch on vehicle lights and beacons, and light the crossings.'],
       ['administrative', 'Stop lifts and plant movements when the operator cannot see the signaller or the route.'],
       ['ppe', 'Wear high-visibility clothing with reflective bands.'],
     ],
@@ -124,6 +124,6 @@ export const WEATHER_HAZARDS: BuiltInHazard[] = [
       ['administrative', 'Monitor fire warnings, plan two ways out and leave early.'],
       ['ppe', 'Wear a fit-tested particle respirator if outdoor work continues in smoke haze.'],
     ],
-    ppe: ['respirator'],
+    ppe: [],
   },
 ];

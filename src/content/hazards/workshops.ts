@@ -76,7 +76,7 @@ export const WORKSHOPS_HAZARDS: BuiltInHazard[] = [
     title: 'Tyre inflation',
     harm: 'Fatal blast from a bursting tyre or split rim.',
     atRisk: ['Operatives', 'Other trades'],
-    synonyms: ['tire', 'split rim', 'wheel change', 'zipper failure'],
+    synonyms: ['tire', 'split rim', 'wheel change', 'zipper failure', 'tire inflation'],
     controls: [
       ['isolate', 'Inflate large tyres inside a cage or restraint.'],
       ['engineering', 'Use a clip-on chuck and a hose long enough to stand outside the blast path.'],
@@ -97,7 +97,7 @@ export const WORKSHOPS_HAZARDS: BuiltInHazard[] = [
       ['administrative', "Wait the maker's discharge time, then prove the system dead; the battery itself stays live."],
       ['ppe', 'Wear voltage-rated gloves and a face shield until the system is proved dead.'],
     ],
-    ppe: ['gloves', 'faceShield'],
+    ppe: ['gloves'],
   },
   {
     id: 'workshops.coolant',

@@ -20,8 +20,9 @@ export const AIR_CONDITIONING_TEMPLATE: JobTemplate = {
       hazardIds: ['manualHandling.heavy-loads', 'height.falling-objects'],
     },
     {
-      description: 'Run the pipework, purging with nitrogen while brazing.',
-      hazardIds: ['fire.hot-work', 'fire.gas-cylinders'],
+      description:
+        'Isolate the power before entering a roof space, and run the pipework, purging with nitrogen while brazing.',
+      hazardIds: ['fire.hot-work', 'fire.gas-cylinders', 'electricity.roof-space'],
     },
     {
       description: 'Pressure test with dry nitrogen, never oxygen, then evacuate the system.',

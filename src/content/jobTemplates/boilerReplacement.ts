@@ -16,8 +16,8 @@ export const BOILER_REPLACEMENT_TEMPLATE: JobTemplate = {
       hazardIds: ['fire.gas-leak', 'electricity.live-conductors'],
     },
     {
-      description: 'Cool and drain the system and remove the old boiler.',
-      hazardIds: ['storedEnergy.line-breaking', 'manualHandling.stairs-carry'],
+      description: 'Cool and drain the system, bridge metal pipes before parting them, and remove the old boiler.',
+      hazardIds: ['storedEnergy.line-breaking', 'manualHandling.stairs-carry', 'electricity.metal-pipes'],
     },
     {
       description: 'Scan the wall and core the flue hole, with the area outside closed off.',
@@ -40,10 +40,11 @@ export const BOILER_REPLACEMENT_TEMPLATE: JobTemplate = {
     access: 'Provide a guarded platform for any flue work that cannot be done from inside.',
     tools: 'Manometer, flue gas analyser, gas detector, voltage tester and core drill with extraction.',
     environmental: 'Drain system water to a foul drain and recycle the old boiler.',
-    emergency: 'On smelling gas, shut the supply, open windows, operate no switches and evacuate.',
+    emergency:
+      'On smelling gas, shut the supply, open windows, operate no switches, evacuate and call the gas emergency line from outside.',
     testing: 'Record tightness, operating pressure and combustion readings.',
     completion: 'Test the carbon monoxide alarm, explain the controls and issue the certificate.',
   },
   ppe: ['safetyFootwear', 'gloves', 'eyeProtection', 'faceShield', 'respirator', 'coveralls'],
-  highRiskWork: ['chemicalLines', 'gasMains'],
+  highRiskWork: ['chemicalLines'],
 };

@@ -20,7 +20,10 @@ export const BRICKLAYING_TEMPLATE: JobTemplate = {
       description: 'Lay the courses, building in ties and damp-proofing.',
       hazardIds: ['manualHandling.repetitive', 'chemicals.wet-cement', 'height.falling-objects'],
     },
-    { description: 'Split or wet-cut units in the cutting area.', hazardIds: ['dust.silica', 'tools.abrasive-wheel'] },
+    {
+      description: 'Split or wet-cut units in the cutting area.',
+      hazardIds: ['dust.silica', 'tools.abrasive-wheel', 'noise.noisy-tools'],
+    },
     {
       description: 'Lift lintels into place mechanically.',
       hazardIds: ['manualHandling.heavy-loads', 'lifting.telehandler'],
@@ -54,5 +57,5 @@ export const BRICKLAYING_TEMPLATE: JobTemplate = {
     'respirator',
     'coveralls',
   ],
-  highRiskWork: [],
+  highRiskWork: ['fall', 'mobilePlant'],
 };

@@ -8,7 +8,7 @@ export const CONCRETE_POUR_TEMPLATE: JobTemplate = {
   scope: 'Fix formwork and reinforcement, then place, finish and cure a ground-bearing concrete slab.',
   steps: [
     {
-      description: 'Prepare the base and fix the edge forms.',
+      description: 'Locate buried services, then prepare the base and fix the edge forms.',
       hazardIds: ['manualHandling.heavy-loads', 'excavation.buried-cables'],
     },
     {
@@ -27,7 +27,7 @@ export const CONCRETE_POUR_TEMPLATE: JobTemplate = {
     { description: 'Wash out into the lined container.', hazardIds: ['environment.runoff', 'chemicals.wet-cement'] },
     {
       description: 'Saw the joints with a water feed and strike the forms.',
-      hazardIds: ['dust.silica', 'noise.noisy-tools'],
+      hazardIds: ['dust.silica', 'noise.noisy-tools', 'tools.abrasive-wheel'],
     },
   ],
   sections: {

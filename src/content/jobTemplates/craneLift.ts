@@ -41,8 +41,10 @@ export const CRANE_LIFT_TEMPLATE: JobTemplate = {
     permits: 'Obtain a permit to lift, and consent for any road closure or oversailing.',
     access: "Empty the areas beneath the load's route, including rooms under the landing point.",
     tools: 'Crane, outrigger mats, certified slings, tag lines, radios and wind meter.',
-    emergency:
+    emergency: [
       'If an outrigger settles or an alarm sounds, stop, clear the area and land the load if it is safe to do so.',
+      'If the crane touches a power line, nobody approaches it or the load until the line is confirmed dead.',
+    ].join('\n'),
     inspections: 'Recheck the outriggers and mats after the trial lift.',
     completion: 'Check the ground for damage before reopening the area.',
   },

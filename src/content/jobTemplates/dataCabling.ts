@@ -20,8 +20,9 @@ export const DATA_CABLING_TEMPLATE: JobTemplate = {
       hazardIds: ['electricity.hidden-services', 'dust.silica', 'manualHandling.overhead-posture'],
     },
     {
-      description: 'Pull cables from a drum stand, guarding open floor panels.',
-      hazardIds: ['slips.housekeeping', 'height.floor-opening'],
+      description:
+        'Isolate the power before entering a roof space, guard open floor panels and pull cables from a drum stand.',
+      hazardIds: ['slips.housekeeping', 'height.floor-opening', 'electricity.roof-space'],
     },
     {
       description: 'Terminate the cables and mount the devices.',
@@ -42,6 +43,6 @@ export const DATA_CABLING_TEMPLATE: JobTemplate = {
     testing: ['Record a test result for each link.', 'Never look into an optical fibre.'].join('\n'),
     completion: 'Hand over labelled drawings and photographs of the fire seals.',
   },
-  ppe: ['safetyFootwear', 'gloves', 'respirator'],
+  ppe: ['safetyFootwear', 'gloves', 'respirator', 'eyeProtection'],
   highRiskWork: [],
 };

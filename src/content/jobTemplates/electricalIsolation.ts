@@ -47,7 +47,7 @@ export const ELECTRICAL_ISOLATION_TEMPLATE: JobTemplate = {
     access: 'Keep switch rooms locked and never leave an open board unattended.',
     tools: [
       'Two-pole voltage tester, proving unit, personal locks and tags.',
-      'Insulated tools and a calibrated installation tester.',
+      'Insulated tools, non-conductive steps and a calibrated installation tester.',
     ].join('\n'),
     materials: "Replacement parts that match the circuit's rating and the board's maker.",
     emergency:

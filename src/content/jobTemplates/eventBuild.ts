@@ -8,13 +8,18 @@ export const EVENT_BUILD_TEMPLATE: JobTemplate = {
   scope: 'Build, hand over and dismantle temporary structures, lighting and power for an event.',
   steps: [
     {
-      description: 'Fence the build area and mark vehicle routes and buried services.',
+      description: 'Fence the build area and mark vehicle routes, buried services and overhead lines.',
       hazardIds: ['public.public-entry', 'excavation.buried-cables'],
     },
     { description: 'Unload the equipment.', hazardIds: ['warehousing.forklift', 'manualHandling.heavy-loads'] },
     {
       description: "Erect and anchor the structures to the supplier's design.",
-      hazardIds: ['events.temporary-structures', 'weather.wind', 'excavation.buried-cables'],
+      hazardIds: [
+        'events.temporary-structures',
+        'weather.wind',
+        'excavation.buried-cables',
+        'electricity.overhead-lines',
+      ],
     },
     {
       description: 'Rig lighting and sound at low level, then raise it.',

@@ -12,11 +12,12 @@ export const FLAT_ROOFING_TEMPLATE: JobTemplate = {
       hazardIds: ['height.falling-objects', 'weather.wind'],
     },
     {
-      description: 'Set up access and confirm that edge protection is complete before going on to the roof.',
+      description:
+        'Set up access and complete the edge protection, keeping everyone off the deck until it has been checked.',
       hazardIds: ['accessEquipment.ladder', 'height.open-edge'],
     },
     {
-      description: 'Confirm the condition of the deck and cover or guard rooflights and weak areas.',
+      description: 'Check the deck from below or from the access, then cover or guard rooflights and weak areas.',
       hazardIds: ['roofs.fragile-surface'],
     },
     {
@@ -64,7 +65,7 @@ export const FLAT_ROOFING_TEMPLATE: JobTemplate = {
       'Stand rolls on end and weigh down light materials.',
     ].join('\n'),
     substances: [
-      'Propane is extremely flammable: keep only cylinders in use on the roof.',
+      'Propane is extremely flammable: take only the cylinders in use on to the roof.',
       'Let primer dry and remove its containers before lighting a torch.',
     ].join('\n'),
     environmental: [
@@ -72,7 +73,7 @@ export const FLAT_ROOFING_TEMPLATE: JobTemplate = {
       'Send stripped covering to an authorised waste facility.',
     ].join('\n'),
     emergency: [
-      'In a fire, shut off the gas if it can be reached safely, leave the roof and raise the alarm.',
+      'In a fire, raise the alarm, shut off the gas if it can be reached safely and leave the roof.',
       'Agree how a casualty will be brought down before work starts.',
     ].join('\n'),
     inspections: 'Check edge protection, access and gas hoses before each shift.',
@@ -82,6 +83,6 @@ export const FLAT_ROOFING_TEMPLATE: JobTemplate = {
       'Give the client photographs of the repair.',
     ].join('\n'),
   },
-  ppe: ['hardHat', 'safetyFootwear', 'hiVis', 'gloves', 'harness', 'coveralls'],
+  ppe: ['hardHat', 'safetyFootwear', 'hiVis', 'gloves', 'coveralls'],
   highRiskWork: ['fall'],
 };

@@ -36,12 +36,12 @@ export const FORKLIFT_UNLOADING_TEMPLATE: JobTemplate = {
     tools: 'Forklift, pallet truck, wheel chocks, dock plate and safety knife.',
     environmental: 'Keep a spill kit at the bay and collect wrapping as it is removed.',
     emergency: [
-      'If the forklift tips, stay belted in the seat, hold on and lean away from the fall.',
+      'If a seated forklift tips, stay belted in the seat, hold on and lean away from the fall.',
       'If racking is hit, clear the aisles on both sides.',
     ].join('\n'),
     inspections: 'Record the forklift check each shift and look over the trailer floor before driving on to it.',
     completion: 'Park with the forks lowered and the key removed.',
   },
-  ppe: ['hardHat', 'safetyFootwear', 'hiVis', 'gloves'],
+  ppe: ['safetyFootwear', 'hiVis', 'gloves'],
   highRiskWork: ['mobilePlant'],
 };

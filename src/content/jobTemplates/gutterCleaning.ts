@@ -17,7 +17,7 @@ export const GUTTER_CLEANING_TEMPLATE: JobTemplate = {
     },
     {
       description: 'Inspect the gutters by pole camera and vacuum them from the ground.',
-      hazardIds: ['facilities.water-fed-pole', 'biological.droppings'],
+      hazardIds: ['facilities.water-fed-pole', 'manualHandling.overhead-posture'],
     },
     {
       description: 'Clear any remaining blockage from a secured ladder, without stepping on to the roof.',
@@ -28,9 +28,11 @@ export const GUTTER_CLEANING_TEMPLATE: JobTemplate = {
   ],
   sections: {
     management: 'A second person attends whenever a ladder is used.',
-    preStart: ['Ask occupants to close windows.', 'Do not scrape or vacuum gutters that may be asbestos cement.'].join(
-      '\n',
-    ),
+    preStart: [
+      'Ask occupants to close windows.',
+      'Assess any build-up of bird droppings before disturbing it.',
+      'Do not scrape or vacuum gutters that may be asbestos cement.',
+    ].join('\n'),
     access: 'Use a stand-off so that the ladder does not rest on the gutter.',
     tools: 'Water-fed pole, gutter vacuum, pole camera, ladder and cones.',
     environmental: 'Keep gutter debris out of drains.',
@@ -38,6 +40,6 @@ export const GUTTER_CLEANING_TEMPLATE: JobTemplate = {
     testing: 'Run water through each downpipe.',
     completion: 'Grit wet paths in freezing weather and report damaged gutters or glass.',
   },
-  ppe: ['hardHat', 'safetyFootwear', 'gloves', 'respirator', 'coveralls'],
+  ppe: ['hardHat', 'safetyFootwear', 'gloves', 'eyeProtection'],
   highRiskWork: [],
 };

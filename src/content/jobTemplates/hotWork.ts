@@ -8,7 +8,7 @@ export const HOT_WORK_TEMPLATE: JobTemplate = {
   scope: 'Cut, weld and grind metalwork in place under a hot work permit.',
   steps: [
     {
-      description: 'Inspect both sides of the work and confirm that it holds no flammable residue.',
+      description: 'Inspect both sides of the work and test any pipe or container for flammable vapour.',
       hazardIds: ['fire.used-containers', 'fire.hot-work'],
     },
     {

@@ -12,7 +12,7 @@ export const MACHINE_MAINTENANCE_TEMPLATE: JobTemplate = {
       hazardIds: ['storedEnergy.start-up', 'public.other-trades'],
     },
     {
-      description: 'Lock off the supplies, release stored energy and try the start control.',
+      description: 'Lock off the supplies, release stored energy, prove the circuits dead and try the start control.',
       hazardIds: [
         'storedEnergy.start-up',
         'electricity.live-conductors',

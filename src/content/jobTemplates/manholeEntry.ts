@@ -8,15 +8,21 @@ export const MANHOLE_ENTRY_TEMPLATE: JobTemplate = {
   scope: 'Enter a drainage chamber under permit to make a repair that cannot be done from the surface.',
   steps: [
     {
-      description: 'Barrier off the chamber and raise the cover with a lifter.',
-      hazardIds: ['plant.road-traffic', 'manualHandling.heavy-units', 'height.floor-opening'],
+      description:
+        'Barrier off the chamber, ban ignition sources, test the air at the cover and raise it with a lifter.',
+      hazardIds: [
+        'plant.road-traffic',
+        'manualHandling.heavy-units',
+        'height.floor-opening',
+        'confinedSpaces.flammable-atmosphere',
+      ],
     },
     {
       description: 'Isolate or divert the flow and clean the chamber from the surface.',
       hazardIds: ['confinedSpaces.inflow', 'tools.jetting', 'biological.sewage'],
     },
     {
-      description: 'Ventilate, then test the air at every level.',
+      description: 'Test the air at every level from the surface, ventilate, and test again.',
       hazardIds: ['confinedSpaces.oxygen', 'confinedSpaces.toxic-gas', 'confinedSpaces.flammable-atmosphere'],
     },
     {

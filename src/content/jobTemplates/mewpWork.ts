@@ -43,7 +43,7 @@ export const MEWP_WORK_TEMPLATE: JobTemplate = {
     tools: 'Platform with a current inspection record, outrigger pads, wind meter and tool tethers.',
     emergency: [
       'The ground rescuer lowers the platform with the ground or emergency controls.',
-      'If the machine touches a power line, nobody on the ground approaches until the line is confirmed dead.',
+      'If the machine touches a power line, stay in the basket; nobody approaches until the line is confirmed dead.',
     ].join('\n'),
     inspections: 'Record the machine and harness checks before each shift.',
     completion: "Remove the key and report any defects to the machine's owner.",

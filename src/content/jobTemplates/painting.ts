@@ -35,6 +35,7 @@ export const PAINTING_TEMPLATE: JobTemplate = {
   sections: {
     management: 'The supervisor agrees the room sequence with the client.',
     preStart: 'Have electrical fittings isolated before their covers are loosened.',
+    permits: "Get the building manager's permission to cover a smoke detector, and uncover it after each shift.",
     access: 'Use a platform designed for stairs when working in a stairwell.',
     tools: 'Podium steps, extension poles, brushes, rollers and an extracted sander.',
     materials: 'Paint, primer and filler, water-based where the specification allows.',

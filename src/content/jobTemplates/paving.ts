@@ -9,11 +9,11 @@ export const PAVING_TEMPLATE: JobTemplate = {
   steps: [
     {
       description: 'Fence the area, divert pedestrians and mark buried services.',
-      hazardIds: ['public.footway', 'excavation.buried-cables'],
+      hazardIds: ['public.footway', 'excavation.buried-cables', 'excavation.buried-gas'],
     },
     {
       description: 'Excavate to level and load away the spoil.',
-      hazardIds: ['plant.slewing', 'excavation.buried-cables'],
+      hazardIds: ['plant.slewing', 'excavation.buried-cables', 'excavation.buried-gas'],
     },
     { description: 'Spread and compact the sub-base.', hazardIds: ['vibration.hand-arm', 'noise.noisy-tools'] },
     {

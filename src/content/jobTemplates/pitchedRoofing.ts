@@ -8,12 +8,13 @@ export const PITCHED_ROOFING_TEMPLATE: JobTemplate = {
   scope: 'Strip a pitched roof and fit new underlay, battens, tiles and flashings from a perimeter scaffold.',
   steps: [
     {
-      description: 'Check the scaffold handover and close the area below.',
-      hazardIds: ['accessEquipment.scaffold-gaps', 'height.falling-objects'],
+      description: 'Check the scaffold handover, have overhead lines within reach made safe and close the area below.',
+      hazardIds: ['accessEquipment.scaffold-gaps', 'height.falling-objects', 'electricity.overhead-lines'],
     },
     {
-      description: 'Inspect the roof structure from inside and install fall protection below the rafters.',
-      hazardIds: ['height.joists', 'asbestosAndLead.asbestos-unknown'],
+      description:
+        'With the power off, inspect the roof structure from inside and install fall protection below the rafters.',
+      hazardIds: ['height.joists', 'asbestosAndLead.asbestos-unknown', 'electricity.roof-space'],
     },
     {
       description: 'Strip tiles from the ridge down and send them down the chute.',
@@ -29,7 +30,7 @@ export const PITCHED_ROOFING_TEMPLATE: JobTemplate = {
     },
     {
       description: 'Lay and fix the tiles, making cuts at a station with a water feed.',
-      hazardIds: ['roofs.pitched-roof', 'dust.silica'],
+      hazardIds: ['roofs.pitched-roof', 'dust.silica', 'tools.abrasive-wheel'],
     },
     {
       description: 'Fit ridges and flashings, clear the gutters and lower all waste.',

@@ -16,8 +16,8 @@ export const PLUMBING_TEMPLATE: JobTemplate = {
       hazardIds: ['storedEnergy.line-breaking', 'slips.wet-floor'],
     },
     {
-      description: 'Remove old fittings and cap open drains.',
-      hazardIds: ['biological.sewage', 'manualHandling.heavy-loads'],
+      description: 'Bridge metal pipes before cutting them, remove old fittings and cap open drains.',
+      hazardIds: ['biological.sewage', 'manualHandling.heavy-loads', 'electricity.metal-pipes'],
     },
     {
       description: 'Scan, drill and fix the pipe supports.',
@@ -32,17 +32,18 @@ export const PLUMBING_TEMPLATE: JobTemplate = {
   ],
   sections: {
     management: 'A qualified plumber supervises the work.',
-    preStart: ['Locate and test the stop valve.', 'Have electrical bonding maintained before cutting metal pipe.'].join(
+    preStart: ['Locate and test the stop valve.', 'Ask whether anyone has felt a tingle from taps or pipes.'].join(
       '\n',
     ),
     permits: 'Obtain a hot work permit before soldering.',
-    tools: 'Pipe cutter, press tool, service detector, drill with extraction, test pump and wet vacuum.',
+    tools:
+      'Pipe cutter, bridging conductor, press tool, service detector, drill with extraction, test pump and wet vacuum.',
     materials: 'Pipe, fittings and jointing materials approved for drinking water.',
     substances: 'Flux is corrosive and solvent cement is flammable: ventilate and keep lids on.',
     emergency: 'In a leak, close the stop valve and isolate any wet electrical circuit.',
     testing: 'Record the pressure test and check outlet temperatures.',
     completion: 'Seal holes through fire walls, label valves and show the client how to shut off the water.',
   },
-  ppe: ['safetyFootwear', 'gloves', 'faceShield', 'respirator', 'coveralls', 'kneePads'],
+  ppe: ['safetyFootwear', 'gloves', 'faceShield', 'respirator', 'coveralls', 'kneePads', 'eyeProtection'],
   highRiskWork: [],
 };

@@ -20,16 +20,24 @@ export const SCAFFOLDING_TEMPLATE: JobTemplate = {
       hazardIds: ['accessEquipment.scaffold-collapse', 'manualHandling.sheet-materials'],
     },
     {
-      description: 'Raise each lift behind advance guard rails, fitting ties as the scaffold rises.',
-      hazardIds: ['accessEquipment.scaffold-erection', 'height.suspension', 'weather.wind', 'lifting.hoist'],
+      description:
+        'Raise each lift behind advance guard rails, fitting its boards, ladder and ties before starting the next.',
+      hazardIds: [
+        'accessEquipment.scaffold-erection',
+        'height.suspension',
+        'weather.wind',
+        'lifting.hoist',
+        'height.fall-arrest',
+      ],
     },
     {
-      description: 'Fit boards, toe boards, mesh guards and access gates.',
+      description: 'Complete the toe boards, mesh guards and access gates.',
       hazardIds: ['height.falling-objects', 'accessEquipment.scaffold-erection'],
     },
     { description: 'Inspect, tag and hand over the scaffold.', hazardIds: ['accessEquipment.scaffold-collapse'] },
     {
-      description: 'After use, inspect and dismantle from the top down, removing ties only as each lift is reached.',
+      description:
+        'After use, confirm that every tie is in place and dismantle from the top down, removing ties only as each lift is reached.',
       hazardIds: ['accessEquipment.scaffold-erection', 'accessEquipment.scaffold-collapse', 'height.falling-objects'],
     },
   ],

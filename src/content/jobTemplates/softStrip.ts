@@ -25,7 +25,7 @@ export const SOFT_STRIP_TEMPLATE: JobTemplate = {
     },
     {
       description: 'Take down ceilings and partitions from a tower, working from the top down.',
-      hazardIds: ['structures.strip-out', 'accessEquipment.mobile-tower', 'dust.plaster-dust'],
+      hazardIds: ['structures.strip-out', 'accessEquipment.mobile-tower', 'dust.plaster-dust', 'noise.noisy-tools'],
     },
     {
       description: 'Lift floor finishes and remove nails.',
@@ -50,6 +50,6 @@ export const SOFT_STRIP_TEMPLATE: JobTemplate = {
     inspections: 'Check for loose overhead items and open holes at the end of each shift.',
     completion: 'Cap services, cover openings and hand over the waste records.',
   },
-  ppe: ['hardHat', 'safetyFootwear', 'hiVis', 'gloves', 'eyeProtection', 'respirator'],
+  ppe: ['hardHat', 'safetyFootwear', 'hiVis', 'gloves', 'eyeProtection', 'respirator', 'hearingProtection'],
   highRiskWork: [],
 };

@@ -12,8 +12,8 @@ export const SOLAR_INSTALLATION_TEMPLATE: JobTemplate = {
       hazardIds: ['roofs.fragile-surface', 'electricity.overhead-lines'],
     },
     {
-      description: 'Install edge protection, guard rooflights and close the area below.',
-      hazardIds: ['roofs.pitched-roof', 'roofs.rooflight', 'height.falling-objects'],
+      description: 'Close the area below, set up access and edge protection, and guard rooflights.',
+      hazardIds: ['roofs.pitched-roof', 'roofs.rooflight', 'height.falling-objects', 'accessEquipment.ladder'],
     },
     { description: 'Fix brackets and rails to the roof structure.', hazardIds: ['roofs.pitched-roof', 'weather.sun'] },
     {
@@ -21,8 +21,9 @@ export const SOLAR_INSTALLATION_TEMPLATE: JobTemplate = {
       hazardIds: ['manualHandling.sheet-materials', 'weather.wind', 'height.falling-objects'],
     },
     {
-      description: 'Run cables with the string connectors left open, and mount the inverter.',
-      hazardIds: ['roofs.solar-dc', 'electricity.hidden-services'],
+      description:
+        'Isolate the power before entering the roof space, run cables with the string connectors open and mount the inverter.',
+      hazardIds: ['roofs.solar-dc', 'electricity.hidden-services', 'electricity.roof-space'],
     },
     {
       description: 'Isolate the supply, prove it dead and connect the AC circuit.',

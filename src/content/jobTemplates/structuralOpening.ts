@@ -26,7 +26,7 @@ export const STRUCTURAL_OPENING_TEMPLATE: JobTemplate = {
     },
     {
       description: 'Take down the wall below in small pieces, from the top.',
-      hazardIds: ['dust.silica', 'vibration.hand-arm', 'manualHandling.heavy-loads'],
+      hazardIds: ['dust.silica', 'vibration.hand-arm', 'manualHandling.heavy-loads', 'height.falling-objects'],
     },
     {
       description: 'Remove the props once the packing has cured and the engineer agrees.',
@@ -37,7 +37,7 @@ export const STRUCTURAL_OPENING_TEMPLATE: JobTemplate = {
     management: 'One named person controls the propping; nobody else adjusts it.',
     preStart: 'Confirm that the floor can carry the props, and photograph existing cracks.',
     permits: "Obtain building approval and the engineer's propping design.",
-    tools: 'Props, needles, material lift, tower and a saw with dust suppression.',
+    tools: 'Props, needles, material lift, tower and an electric saw with dust suppression.',
     materials: 'Beam, bearing blocks, packing mortar and fire protection.',
     substances: ['Cutting masonry releases silica dust.', 'Mortar burns skin and eyes.'].join('\n'),
     emergency: 'If cracks grow or a prop moves, evacuate the building and call the engineer.',

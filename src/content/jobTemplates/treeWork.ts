@@ -8,7 +8,7 @@ export const TREE_WORK_TEMPLATE: JobTemplate = {
   scope: 'Prune or dismantle a tree and process the timber and branches.',
   steps: [
     {
-      description: 'Inspect the tree for decay, nests and nearby power lines.',
+      description: 'Inspect the tree for decay and nests, and have any nearby power line made safe by its operator.',
       hazardIds: ['grounds.felling', 'environment.wildlife', 'electricity.overhead-lines'],
     },
     { description: 'Close the drop zone and check the wind.', hazardIds: ['public.public-entry', 'weather.wind'] },
@@ -27,7 +27,7 @@ export const TREE_WORK_TEMPLATE: JobTemplate = {
     },
     {
       description: 'Chip the branches, load the timber and clear the site.',
-      hazardIds: ['grounds.chipper', 'manualHandling.heavy-loads'],
+      hazardIds: ['grounds.chipper', 'manualHandling.heavy-loads', 'noise.noisy-tools'],
     },
   ],
   sections: {
@@ -47,6 +47,16 @@ export const TREE_WORK_TEMPLATE: JobTemplate = {
     inspections: 'Inspect ropes, harnesses and chain brakes before use.',
     completion: 'Check the crown for hanging branches before reopening the area.',
   },
-  ppe: ['hardHat', 'safetyFootwear', 'hiVis', 'gloves', 'faceShield', 'hearingProtection', 'harness', 'coveralls'],
+  ppe: [
+    'hardHat',
+    'safetyFootwear',
+    'hiVis',
+    'gloves',
+    'faceShield',
+    'hearingProtection',
+    'harness',
+    'coveralls',
+    'eyeProtection',
+  ],
   highRiskWork: ['fall'],
 };

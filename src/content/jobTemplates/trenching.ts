@@ -5,14 +5,14 @@ export const TRENCHING_TEMPLATE: JobTemplate = {
   title: 'Trench excavation',
   sector: 'groundworks',
   synonyms: ['digging', 'drainage', 'pipe laying', 'utilities', 'excavating'],
-  scope: 'Excavate and support a trench, lay pipes or ducts, then backfill and reinstate the surface.',
+  scope: 'Excavate and support a deep trench, lay pipes or ducts, then backfill and reinstate the surface.',
   steps: [
     {
       description: 'Fence the work area and set out the machine route and spoil area.',
       hazardIds: ['excavation.excavation-fall', 'plant.plant-pedestrians'],
     },
     {
-      description: 'Check utility plans, scan and mark services, and issue the permit to dig.',
+      description: 'Notify the utility owners, check their plans, scan and mark services, and issue the permit to dig.',
       hazardIds: ['excavation.buried-cables', 'excavation.buried-gas', 'electricity.overhead-lines'],
     },
     {
@@ -21,7 +21,13 @@ export const TRENCHING_TEMPLATE: JobTemplate = {
     },
     {
       description: 'Excavate in short lengths, installing support from the surface as the dig proceeds.',
-      hazardIds: ['excavation.trench-collapse', 'excavation.plant-at-edge', 'plant.slewing'],
+      hazardIds: [
+        'excavation.trench-collapse',
+        'excavation.plant-at-edge',
+        'plant.slewing',
+        'plant.quick-hitch',
+        'lifting.suspended-load',
+      ],
     },
     {
       description: 'Inspect the supports, pump out water, test the air and secure the ladder before entry.',
@@ -29,7 +35,7 @@ export const TRENCHING_TEMPLATE: JobTemplate = {
     },
     {
       description: 'Lay bedding and pipes from inside the supported length.',
-      hazardIds: ['excavation.trench-collapse', 'manualHandling.heavy-loads'],
+      hazardIds: ['excavation.trench-collapse', 'manualHandling.heavy-loads', 'lifting.suspended-load'],
     },
     {
       description: 'Clear the trench of people, then backfill and compact in layers as the support is withdrawn.',

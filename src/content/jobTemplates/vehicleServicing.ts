@@ -38,13 +38,16 @@ export const VEHICLE_SERVICING_TEMPLATE: JobTemplate = {
     preStart: "Check the vehicle's weight and lifting points.",
     access: 'Customers stay outside the workshop unless escorted.',
     tools: 'Vehicle lift, stands, oil drainer, exhaust extraction and torque wrench.',
-    substances: ['Used oil harms skin and petrol vapour ignites easily.', 'Never blow out brake dust.'].join('\n'),
+    substances: [
+      'Used oil harms skin and petrol vapour ignites easily.',
+      'Never blow out brake dust, which may contain asbestos.',
+    ].join('\n'),
     environmental: 'Store used oil, coolant and batteries separately in bunded containers.',
     emergency: 'After a fuel spill, stop hot work, clear the area and ventilate.',
     inspections: "Check the lift's arms, pads and locks daily.",
     testing: 'Check the brake pedal before moving the vehicle.',
     completion: 'Record the work and tell the owner about any safety defects.',
   },
-  ppe: ['safetyFootwear', 'hiVis', 'gloves', 'eyeProtection', 'faceShield'],
+  ppe: ['safetyFootwear', 'hiVis', 'gloves', 'eyeProtection'],
   highRiskWork: [],
 };

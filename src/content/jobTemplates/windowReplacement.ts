@@ -41,6 +41,6 @@ export const WINDOW_REPLACEMENT_TEMPLATE: JobTemplate = {
     testing: 'Check locks, restrictors, escape openings and safety glass markings.',
     completion: 'Vacuum glass fragments inside and out, and hand over the keys.',
   },
-  ppe: ['hardHat', 'safetyFootwear', 'gloves', 'eyeProtection', 'respirator', 'harness', 'coveralls'],
+  ppe: ['hardHat', 'safetyFootwear', 'gloves', 'eyeProtection', 'respirator', 'coveralls'],
   highRiskWork: [],
 };
