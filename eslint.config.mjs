@@ -19,6 +19,7 @@ const SOURCE_IMPORT_PATTERNS = [
   { regex: 'platform/native', message: 'Only index.js imports platform/native/. Use DeviceServices.' },
   { regex: '^\\.\\./\\.\\./', message: 'Import from another directory of src/ through "@/".' },
   { regex: '^(lucide-react-native|date-fns)$', allowTypeImports: true, message: 'Import the module by its own path.' },
+  { regex: '^zod$', message: 'Import zod/v3. The default entry point adds 0.4 MB of Hermes bytecode.' },
   { regex: '^node:', message: 'Hermes has no Node.js modules.' },
 ];
 

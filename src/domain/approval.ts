@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { groupBy } from './collections';
 import type { DocumentContent } from './documents';

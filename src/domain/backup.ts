@@ -1,10 +1,11 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseCalendarDate, type CalendarDate, type Timestamp } from './dates';
 import { AppError } from './errors';
 import { FILES_DIRECTORY_NAME } from './files';
+import { integerSchema, timestampSchema } from './schemas';
 
 export const BACKUP_FORMAT = 'sitemethod-backup';
 export const BACKUP_MIME = 'application/zip';
@@ -20,19 +21,22 @@ export const BACKUP_LIMITS = {
 
 export const storedPathSchema = z.string().regex(new RegExp(`^${FILES_DIRECTORY_NAME}/[A-Za-z0-9][\\w.-]{0,127}$`));
 
-const digestShape = { sizeBytes: z.int().nonnegative(), sha256: z.string().regex(/^[0-9a-f]{64}$/) };
+const digestShape = { sizeBytes: integerSchema.nonnegative(), sha256: z.string().regex(/^[0-9a-f]{64}$/) };
 const pagePathSchema = z.string().regex(new RegExp(`^${TABLES_DIRECTORY_NAME}/\\w{1,64}-\\d{1,9}\\.json$`));
 
 /** The fields that every schema version keeps, so that any app version can recognize a newer backup. */
-export const manifestHeaderSchema = z.object({ format: z.literal(BACKUP_FORMAT), schemaVersion: z.int().positive() });
+export const manifestHeaderSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  schemaVersion: integerSchema.positive(),
+});
 
 export const manifestSchema = manifestHeaderSchema.extend({
-  createdAt: z.iso.datetime(),
+  createdAt: timestampSchema,
   tables: z.array(
     z.object({
       name: z.string(),
       columns: z.array(z.string()).min(1),
-      rowCount: z.int().nonnegative(),
+      rowCount: integerSchema.nonnegative(),
       pages: z.array(z.object({ path: pagePathSchema, ...digestShape })),
     }),
   ),
@@ -56,7 +60,7 @@ export function sumSizeBytes(entries: readonly { sizeBytes: number }[]): number 
 export const RECORD_COUNT_LABELS = {
   documentCount: 'Documents',
   workerCount: 'Workers',
-  evidenceCount: 'Evidence records',
+  evidenceCount: 'Evidence',
   attachmentCount: 'Attachments',
   customHazardCount: 'Custom hazards',
   templateCount: 'Saved templates',

@@ -1,12 +1,12 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { getKeys } from './collections';
 import type { StoredFile } from './files';
+import { calendarDateSchema, createKeySchema, createLineSchema } from './schemas';
 import { EVIDENCE_KIND_LABELS, type EvidenceItem } from './workforce';
 
 const MAX_LINE_LENGTH = 120;
 
-const lineSchema = z.string().trim().max(MAX_LINE_LENGTH, `Use ${MAX_LINE_LENGTH} characters or fewer.`);
+const lineSchema = createLineSchema(MAX_LINE_LENGTH);
 
 /** Returns the first number in `phone` as a `tel:` URL, or null when it has too few digits to dial. */
 export function getPhoneUrl(phone: string): string | null {
@@ -29,11 +29,11 @@ export const EMPTY_WORKER_VALUES: WorkerValues = { name: '', trade: '', employer
 
 /** The evidence form's fields except the file, with no rule that a half-filled form could break. */
 const evidenceDraftSchema = z.object({
-  kind: z.enum(getKeys(EVIDENCE_KIND_LABELS)),
+  kind: createKeySchema(EVIDENCE_KIND_LABELS),
   title: z.string(),
   number: z.string(),
-  issuedOn: z.iso.date().nullable(),
-  expiresOn: z.iso.date().nullable(),
+  issuedOn: calendarDateSchema.nullable(),
+  expiresOn: calendarDateSchema.nullable(),
 });
 
 export const evidenceFormSchema = evidenceDraftSchema

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { BackupError, storedPathSchema } from '@/domain/backup';
 import { getKeys } from '@/domain/collections';
@@ -8,6 +8,13 @@ import { DATE_FORMATS } from '@/domain/dates';
 import { ATTACHMENT_CATEGORY_LABELS } from '@/domain/files';
 import { CONTROL_TYPE_LABELS, HAZARD_CATEGORY_LABELS } from '@/domain/hazards';
 import { PPE_LABELS } from '@/domain/ppe';
+import {
+  calendarDateSchema,
+  createKeyListSchema,
+  createKeySchema,
+  integerSchema,
+  timestampSchema,
+} from '@/domain/schemas';
 import { SECTION_LABELS } from '@/domain/sections';
 import { EXPOSURE_ROUTE_LABELS, GHS_CLASS_LABELS } from '@/domain/substances';
 import { HIGH_RISK_WORK_LABELS } from '@/domain/swms';
@@ -16,9 +23,6 @@ import { WIZARD_STEP_LABELS } from '@/domain/wizardSteps';
 
 import type { Database, Tables } from '../schema';
 import { aggregatePages } from './tablePages';
-
-const keyOf = <Key extends string>(labels: Record<Key, unknown>) => z.enum(getKeys(labels));
-const keysOf = <Key extends string>(labels: Record<Key, unknown>) => z.array(keyOf(labels));
 
 /** The table's CHECK constraint has already proved that the text is JSON. */
 const jsonText = (schema: z.ZodType) => z.preprocess((text) => JSON.parse(String(text)), schema);
@@ -29,18 +33,19 @@ const PATH_SEGMENT = new RegExp(`[ML]${PATH_NUMBER}{2}|Q${PATH_NUMBER}{4}|C${PAT
 /** Android's SVG renderer throws on malformed path data. */
 const signaturePath = z.string().refine((path) => /^(M|$)/i.test(path) && path.replace(PATH_SEGMENT, '') === '');
 
-const integer = z.int();
 const texts = z.array(z.string());
-const date = z.iso.date().nullable();
-const timestamp = z.iso.datetime();
+const date = calendarDateSchema.nullable();
 
 const hazardChoices = {
-  category: keyOf(HAZARD_CATEGORY_LABELS),
+  category: createKeySchema(HAZARD_CATEGORY_LABELS),
   atRisk: texts,
-  controlTypes: keysOf(CONTROL_TYPE_LABELS),
-  ppe: keysOf(PPE_LABELS),
+  controlTypes: createKeyListSchema(CONTROL_TYPE_LABELS),
+  ppe: createKeyListSchema(PPE_LABELS),
 };
-const substanceChoices = { ghsClasses: keysOf(GHS_CLASS_LABELS), exposureRoutes: keysOf(EXPOSURE_ROUTE_LABELS) };
+const substanceChoices = {
+  ghsClasses: createKeyListSchema(GHS_CLASS_LABELS),
+  exposureRoutes: createKeyListSchema(EXPOSURE_ROUTE_LABELS),
+};
 
 const templateContent: z.ZodType<TemplateContent> = z.object({
   scope: z.string(),
@@ -54,11 +59,11 @@ const templateContent: z.ZodType<TemplateContent> = z.object({
       harm: z.string(),
       controls: z.string(),
       synonyms: z.string(),
-      stepIndexes: z.array(integer),
+      stepIndexes: z.array(integerSchema),
     }),
   ),
-  sections: z.partialRecord(keyOf(SECTION_LABELS), z.string()),
-  ppe: keysOf(PPE_LABELS),
+  sections: z.record(createKeySchema(SECTION_LABELS), z.string()),
+  ppe: createKeyListSchema(PPE_LABELS),
   customPpe: texts,
   substances: z.array(
     z.object({
@@ -69,7 +74,7 @@ const templateContent: z.ZodType<TemplateContent> = z.object({
       firstAid: z.string(),
     }),
   ),
-  highRiskWork: keysOf(HIGH_RISK_WORK_LABELS),
+  highRiskWork: createKeyListSchema(HIGH_RISK_WORK_LABELS),
 });
 
 const storedFileColumns = { filePath: storedPathSchema, thumbnailPath: storedPathSchema.nullable() };
@@ -83,23 +88,23 @@ const hazardColumns = {
 
 /** The rules that a table's types and CHECK constraints do not enforce. The type requires an entry for each table. */
 const COLUMN_SCHEMAS: { [Table in keyof Tables]: Partial<Record<keyof Tables[Table], z.ZodType>> } = {
-  appState: { lastSequence: integer },
+  appState: { lastSequence: integerSchema },
   company: {
     logoPath: storedPathSchema.nullable(),
-    region: keyOf(REGIONS),
+    region: createKeySchema(REGIONS),
     dateFormat: z.enum(DATE_FORMATS),
     accentColor: z.string().regex(/^#[0-9a-f]{6}$/i),
   },
   workers: {},
   evidenceItems: evidenceColumns,
   hazardTemplates: hazardColumns,
-  savedTemplates: { createdAt: timestamp, content: jsonText(templateContent) },
-  sharePresets: { categories: jsonText(keysOf(ATTACHMENT_CATEGORY_LABELS)) },
-  documentSeries: { sequence: integer, lastIssuedVersion: integer },
+  savedTemplates: { createdAt: timestampSchema, content: jsonText(templateContent) },
+  sharePresets: { categories: jsonText(createKeyListSchema(ATTACHMENT_CATEGORY_LABELS)) },
+  documentSeries: { sequence: integerSchema, lastIssuedVersion: integerSchema },
   documents: {
-    createdAt: timestamp,
-    updatedAt: timestamp,
-    currentStepKey: keyOf(WIZARD_STEP_LABELS),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    currentStepKey: createKeySchema(WIZARD_STEP_LABELS),
     startDate: date,
     endDate: date,
     reviewDate: date,
@@ -107,12 +112,12 @@ const COLUMN_SCHEMAS: { [Table in keyof Tables]: Partial<Record<keyof Tables[Tab
     authoredOn: date,
     reviewedOn: date,
     approvedOn: date,
-    ppe: jsonText(keysOf(PPE_LABELS)),
+    ppe: jsonText(createKeyListSchema(PPE_LABELS)),
     customPpe: jsonText(texts),
-    highRiskWork: jsonText(keysOf(HIGH_RISK_WORK_LABELS)),
+    highRiskWork: jsonText(createKeyListSchema(HIGH_RISK_WORK_LABELS)),
     previousJobTerms: jsonText(texts),
   },
-  sectionEntries: { sectionKey: keyOf(SECTION_LABELS) },
+  sectionEntries: { sectionKey: createKeySchema(SECTION_LABELS) },
   methodSteps: {},
   hazardEntries: { ...hazardColumns, actionDueOn: date },
   hazardStepLinks: {},
@@ -120,13 +125,13 @@ const COLUMN_SCHEMAS: { [Table in keyof Tables]: Partial<Record<keyof Tables[Tab
   documentEvidence: {},
   workerSnapshots: {},
   evidenceSnapshots: evidenceColumns,
-  attachments: { ...storedFileColumns, addedAt: timestamp },
+  attachments: { ...storedFileColumns, addedAt: timestampSchema },
   substances: {
     ghsClasses: jsonText(substanceChoices.ghsClasses),
     exposureRoutes: jsonText(substanceChoices.exposureRoutes),
   },
-  signatures: { signaturePath, signedAt: timestamp },
-  briefings: { briefedOn: date, signaturePath: signaturePath.nullable(), signedAt: timestamp.nullable() },
+  signatures: { signaturePath, signedAt: timestampSchema },
+  briefings: { briefedOn: date, signaturePath: signaturePath.nullable(), signedAt: timestampSchema.nullable() },
 };
 
 /** Most values repeat across documents, so SQLite reduces each page to the distinct values of each column. */
@@ -138,7 +143,7 @@ async function validateTable(database: Database, table: string, schemas: Record<
 
   await aggregatePages(database, table, sql`json_object(${sql.join(properties)})`, ({ json }) => {
     const { error } = pageSchema.safeParse(JSON.parse(json));
-    if (error) throw new BackupError('InvalidRows', `Invalid value in table=${table}: ${z.prettifyError(error)}`);
+    if (error) throw new BackupError('InvalidRows', `Invalid value in table=${table}: ${error.message}`);
   });
 }
 
