@@ -29,7 +29,7 @@ import {
 } from '../support/services';
 
 const SEED = 20270110;
-const RUN_COUNT = 20;
+const RUN_COUNT = 30;
 const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
 
 /** Each command names the table from which it needs a row, and receives `{ context, row, text, model }`. */

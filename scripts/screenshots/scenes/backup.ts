@@ -4,6 +4,7 @@ import type { Scene } from '../Scene';
 
 /** The browser's file system is slow for a backup's many small files. */
 const BACKUP_TIMEOUT_MS = 120_000;
+const BACKUP_PATH = 'test/fixtures/version1/backup.zip';
 const REMINDER_DELAY_MS = 45 * 24 * 60 * 60 * 1000;
 
 function clickButton(page: Page, name: string | RegExp): Promise<void> {
@@ -17,13 +18,6 @@ async function openBackupScreen(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Export backup' }).waitFor();
 }
 
-/** Returns the path of the downloaded backup. */
-async function saveBackup(page: Page): Promise<string> {
-  const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, /Save to files/)]);
-  await page.getByText('Backup saved').waitFor();
-  return download.path();
-}
-
 async function chooseBackup(page: Page, file: string | { name: string; mimeType: string; buffer: Buffer }) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, /Import a backup/)]);
   await chooser.setFiles(file);
@@ -31,7 +25,7 @@ async function chooseBackup(page: Page, file: string | { name: string; mimeType:
 
 export const scenes: Scene[] = [
   {
-    name: 'export-and-import',
+    name: 'export',
     async run({ page, capture }) {
       await openBackupScreen(page);
       await page.getByText('Not backed up yet').waitFor();
@@ -39,17 +33,24 @@ export const scenes: Scene[] = [
       await clickButton(page, 'Export backup');
       await page.getByText('Backup ready').waitFor();
       await capture('backup-ready');
-      const backupPath = await saveBackup(page);
+      await clickButton(page, /Save to files/);
+      await page.getByText('Backup saved').waitFor();
       await capture('backup-saved');
-      await chooseBackup(page, backupPath);
+    },
+  },
+  {
+    name: 'import',
+    async run({ page, capture }) {
+      await openBackupScreen(page);
+      await chooseBackup(page, BACKUP_PATH);
       await page.getByRole('button', { name: 'Replace all data' }).waitFor();
-      await page.getByText('Backup saved').waitFor({ state: 'hidden' });
       await capture('backup-review');
       await clickButton(page, 'Replace all data');
       await page.getByText('Replace all data?').waitFor();
       await capture('backup-confirmation');
       await clickButton(page, 'Replace');
       await page.getByText('Backup restored').waitFor();
+      await capture('backup-restored');
     },
   },
   {

@@ -35,6 +35,13 @@ export function RestoreReview({ backup, current, hasUnexportedChanges, onReplace
       header={<NavigationHeader title="Import backup" onBack={onCancel} />}
       footer={
         <ActionBar>
+          <Button
+            label="Export current data first"
+            variant="secondary"
+            icon={Download}
+            fill
+            onPress={exportBackup.run}
+          />
           <Button label="Replace all data" variant="danger" fill onPress={onReplace} />
         </ActionBar>
       }
@@ -55,7 +62,6 @@ export function RestoreReview({ backup, current, hasUnexportedChanges, onReplace
           title={hasUnexportedChanges ? 'This phone has changes that are not backed up' : undefined}
           message="The backup replaces everything on this phone. The two are not merged."
         />
-        <Button label="Export current data first" variant="secondary" icon={Download} onPress={exportBackup.run} />
       </FormScrollView>
     </Screen>
   );

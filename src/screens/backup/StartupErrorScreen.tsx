@@ -32,7 +32,7 @@ export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps) 
       <ListCard>
         <ListRow
           title="Your data is untouched"
-          subtitle="Do not uninstall the app: that would delete it."
+          subtitle="Uninstalling the app would delete it."
           leading={<IconTile icon={ShieldCheck} tone="success" />}
         />
         <ListRow

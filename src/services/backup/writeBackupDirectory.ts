@@ -15,13 +15,14 @@ import type { FileStorage } from '@/platform/storage';
 
 import { getTimestamp, type ServiceContext } from '../context';
 import { resolveStoredPath } from '../files/paths';
-import type { ProgressOptions } from '../pdf/progress';
+import { startStage, type ProgressOptions } from '../pdf/progress';
 import { writeJsonFile } from './jsonFiles';
 import { createProgressCounter } from './progress';
 import { assertFreeSpace } from './workDirectories';
 
 /** The staged copy and the archive exist at the same time. */
 const COPY_COUNT = 2;
+const PROGRESS_LABEL = 'Copying your records';
 
 interface Destination {
   directory: string;
@@ -29,7 +30,7 @@ interface Destination {
 }
 
 /** Maps the relative path of each stored file to its size. */
-export async function getStoredFileSizes(fileStorage: FileStorage): Promise<Map<string, number>> {
+async function getStoredFileSizes(fileStorage: FileStorage): Promise<Map<string, number>> {
   const entries = await fileStorage.listDirectory(resolveStoredPath(fileStorage, FILES_DIRECTORY_NAME));
   return new Map(entries.map(({ name, sizeBytes }) => [`${FILES_DIRECTORY_NAME}/${name}`, sizeBytes]));
 }
@@ -69,6 +70,7 @@ export async function writeBackupDirectory(
   options: ProgressOptions,
 ): Promise<Manifest> {
   const { database, fileStorage } = context;
+  startStage(options, PROGRESS_LABEL, 0);
   const fileSizes = await getStoredFileSizes(fileStorage);
   const paths = await listReferencedPaths(database);
   const missingPaths = paths.filter((path) => !fileSizes.has(path));
@@ -87,7 +89,7 @@ export async function writeBackupDirectory(
     files: [],
     missingFiles: missingPaths.length > 0 ? await nameStoredFiles(database, missingPaths) : [],
   };
-  const destination = { directory, reportBytes: createProgressCounter(options, 'Copying your records', totalBytes) };
+  const destination = { directory, reportBytes: createProgressCounter(options, PROGRESS_LABEL, totalBytes) };
   await fileStorage.createDirectory(`${directory}/${TABLES_DIRECTORY_NAME}`);
   await fileStorage.createDirectory(`${directory}/${FILES_DIRECTORY_NAME}`);
   for (const table of await listTables(database)) manifest.tables.push(await writeTable(context, table, destination));
