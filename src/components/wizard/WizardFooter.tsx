@@ -1,10 +1,13 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ActionBar } from '@/components/common/ActionBar';
 import { Button } from '@/components/common/Button';
 import { WIZARD_STEP_KEYS, WIZARD_STEP_LABELS, type WizardStepKey } from '@/domain/wizardSteps';
+
+/** The window width, at the default text size, below which most step names do not fit on the Next button. */
+const MIN_WIDTH_FOR_STEP_NAME = 350;
 
 interface WizardFooterProps {
   stepKey: WizardStepKey;
@@ -16,13 +19,16 @@ export function WizardFooter({ stepKey, onSelectStep, onFinish }: WizardFooterPr
   const stepIndex = WIZARD_STEP_KEYS.indexOf(stepKey);
   const previousStepKey = WIZARD_STEP_KEYS[stepIndex - 1];
   const nextStepKey = WIZARD_STEP_KEYS[stepIndex + 1];
+  const nextLabel = nextStepKey && `Next: ${WIZARD_STEP_LABELS[nextStepKey]}`;
+  const { width, fontScale } = useWindowDimensions();
   return (
     <ActionBar>
       {previousStepKey && <Button label="Back" variant="secondary" onPress={() => onSelectStep(previousStepKey)} />}
-      {nextStepKey ? (
+      {nextStepKey && nextLabel ? (
         <Button
           fill
-          label={`Next: ${WIZARD_STEP_LABELS[nextStepKey]}`}
+          label={width / fontScale < MIN_WIDTH_FOR_STEP_NAME ? 'Next' : nextLabel}
+          accessibilityLabel={nextLabel}
           icon={ArrowRight}
           iconPosition="right"
           style={styles.nextButton}
