@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from 'playwright-core';
 
-import { pressButton } from '../pressButton';
+import { pressButton } from '../pageActions';
 import type { Scene } from '../Scene';
 
 async function openAttachments(page: Page, documentTitle: string): Promise<void> {

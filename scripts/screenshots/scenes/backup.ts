@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from '../pageActions';
 import type { Scene } from '../Scene';
 
 /** The browser's file system is slow for a backup's many small files. */
@@ -7,19 +8,15 @@ const BACKUP_TIMEOUT_MS = 120_000;
 const BACKUP_PATH = 'test/fixtures/version1/backup.zip';
 const REMINDER_DELAY_MS = 45 * 24 * 60 * 60 * 1000;
 
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function openBackupScreen(page: Page): Promise<void> {
   page.setDefaultTimeout(BACKUP_TIMEOUT_MS);
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await clickButton(page, /Backup and restore/);
+  await pressButton(page, /Backup and restore/);
   await page.getByRole('button', { name: 'Export backup' }).waitFor();
 }
 
 async function chooseBackup(page: Page, file: string | { name: string; mimeType: string; buffer: Buffer }) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, /Import a backup/)]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, /Import a backup/)]);
   await chooser.setFiles(file);
 }
 
@@ -30,10 +27,10 @@ export const scenes: Scene[] = [
       await openBackupScreen(page);
       await page.getByText('Not backed up yet').waitFor();
       await capture('backup-never-exported');
-      await clickButton(page, 'Export backup');
+      await pressButton(page, 'Export backup');
       await page.getByText('Backup ready').waitFor();
       await capture('backup-ready');
-      await clickButton(page, /Save to files/);
+      await pressButton(page, /Save to files/);
       await page.getByText('Backup saved').waitFor();
       await capture('backup-saved');
     },
@@ -45,10 +42,10 @@ export const scenes: Scene[] = [
       await chooseBackup(page, BACKUP_PATH);
       await page.getByRole('button', { name: 'Replace all data' }).waitFor();
       await capture('backup-review');
-      await clickButton(page, 'Replace all data');
+      await pressButton(page, 'Replace all data');
       await page.getByText('Replace all data?').waitFor();
       await capture('backup-confirmation');
-      await clickButton(page, 'Replace');
+      await pressButton(page, 'Replace');
       await page.getByText('Backup restored').waitFor();
       await capture('backup-restored');
     },
@@ -63,9 +60,9 @@ export const scenes: Scene[] = [
       await chooseBackup(page, { name: 'notes.zip', mimeType: 'application/zip', buffer: Buffer.from('Notes') });
       await page.getByText('This file is not a ZIP file').waitFor();
       await capture('backup-rejected');
-      await clickButton(page, 'OK');
+      await pressButton(page, 'OK');
       await setFaults(['slowFiles']);
-      await clickButton(page, 'Export backup');
+      await pressButton(page, 'Export backup');
       await page.getByText('Making the backup').waitFor();
       await capture('backup-progress');
     },
@@ -84,7 +81,7 @@ export const scenes: Scene[] = [
     faults: ['startupFailure'],
     async run({ page, capture }) {
       page.setDefaultTimeout(BACKUP_TIMEOUT_MS);
-      await clickButton(page, /Save a copy of my data/);
+      await pressButton(page, /Save a copy of my data/);
       await page.getByText('Copy saved').waitFor();
       await capture('backup-recovery-copy-saved');
     },

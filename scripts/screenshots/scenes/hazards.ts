@@ -1,42 +1,17 @@
-import type { Locator, Page } from 'playwright-core';
-
-import { pressButton } from '../pressButton';
+import {
+  createDraft,
+  getButton,
+  getRadio,
+  goToStep,
+  openStep,
+  pressButton,
+  SAMPLE_CARDS,
+  scrollToTop,
+} from '../pageActions';
 import type { Scene } from '../Scene';
 
 const LONG_TITLE =
   'Herring gulls nesting behind the plant room parapet and swooping at anyone who carries materials past';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true }).last();
-}
-
-function getRadio(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('radio', { name, exact: true });
-}
-
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
-
-async function openRiskStep(page: Page, documentName: RegExp): Promise<void> {
-  await pressButton(page, documentName);
-  await pressButton(page, /^Risk assessment,/);
-}
-
-async function createDraft(page: Page, templateName?: RegExp): Promise<void> {
-  await pressButton(page, 'New document');
-  if (templateName) {
-    await pressButton(page, /^Choose a template/);
-    await pressButton(page, templateName);
-    await pressButton(page, 'Use template');
-  }
-  await page.getByLabel('Title', { exact: true }).fill('Roof repair');
-  await page.getByLabel('Project name').fill('Mill Lane Primary');
-  await pressButton(page, 'Create');
-  await pressButton(page, 'Go to step');
-  await pressButton(page, /^Risk assessment, /);
-  await page.getByLabel('Search hazards').waitFor();
-}
 
 export const scenes: Scene[] = [
   {
@@ -44,6 +19,7 @@ export const scenes: Scene[] = [
     data: 'empty',
     async run({ page, capture }) {
       await createDraft(page);
+      await goToStep(page, 'Risk assessment');
       await capture('risk-blank');
       await pressButton(page, 'Applicable, 0');
       await capture('risk-none-applicable');
@@ -75,7 +51,8 @@ export const scenes: Scene[] = [
     name: 'template document',
     data: 'empty',
     async run({ page, capture, setFaults }) {
-      await createDraft(page, /^Flat roof repair/);
+      await createDraft(page, { templateName: /^Flat roof repair/ });
+      await goToStep(page, 'Risk assessment');
       await capture('risk-template');
       await page
         .getByRole('button', { name: /, Not rated$/ })
@@ -121,7 +98,7 @@ export const scenes: Scene[] = [
   {
     name: 'approved document',
     async run({ page, capture }) {
-      await openRiskStep(page, /Flat roof repair.*Approved/);
+      await openStep(page, SAMPLE_CARDS.approvedRams, 'Risk assessment');
       await getButton(page, /^Not applicable, /).waitFor();
       await capture('risk-read-only');
       await page
@@ -136,6 +113,18 @@ export const scenes: Scene[] = [
       await pressButton(page, /^Not applicable, /);
       await scrollToTop(getButton(page, /^Not applicable, /));
       await capture('risk-read-only-not-applicable');
+    },
+  },
+  {
+    name: 'loading and error',
+    async run({ page, capture, setFaults }) {
+      await openStep(page, SAMPLE_CARDS.draftJsa, 'Method statement');
+      await setFaults(['slowSql']);
+      await pressButton(page, 'Next: Risk assessment');
+      await capture('risk-loading');
+      await setFaults(['readFailure']);
+      await getButton(page, 'Try again').waitFor();
+      await capture('risk-error');
     },
   },
   {
@@ -167,7 +156,7 @@ export const scenes: Scene[] = [
       await capture('library-no-results');
       await pressButton(page, 'Clear search');
       await page.getByRole('tab', { name: 'Documents' }).click();
-      await openRiskStep(page, /^Gutter clearance/);
+      await openStep(page, SAMPLE_CARDS.draftJsa, 'Risk assessment');
       await getButton(page, 'Add to this document').waitFor();
       await capture('risk-new-prompts');
     },
@@ -175,7 +164,7 @@ export const scenes: Scene[] = [
   {
     name: 'library states',
     async run({ page, capture, setFaults }) {
-      await getButton(page, /^Gutter clearance/).waitFor();
+      await getButton(page, SAMPLE_CARDS.draftJsa).waitFor();
       await setFaults(['slowSql', 'readFailure']);
       await page.getByRole('tab', { name: 'Hazard library' }).click();
       await capture('library-loading');

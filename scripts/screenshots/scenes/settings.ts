@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 
-import { pressButton } from '../pressButton';
+import { pressButton } from '../pageActions';
 import type { Scene } from '../Scene';
 
 async function openSettings(page: Page): Promise<void> {

@@ -1,22 +1,12 @@
-import type { Page } from 'playwright-core';
-
 import { drawSignature } from '../drawSignature';
-import { pressButton } from '../pressButton';
+import { openStep, pressButton, SAMPLE_CARDS } from '../pageActions';
 import type { Scene } from '../Scene';
-
-const APPROVED_RAMS = /^Flat roof repair, ACME-0002-v2/;
-
-async function openStep(page: Page, cardName: RegExp, stepLabel: string): Promise<void> {
-  await pressButton(page, cardName);
-  await pressButton(page, new RegExp(`^${stepLabel},`));
-  await page.getByRole('button', { name: 'Go to step' }).waitFor();
-}
 
 export const scenes: Scene[] = [
   {
     name: 'blocked Draft',
     async run({ page, capture }) {
-      await openStep(page, /^Gutter clearance,/, 'Review & approve');
+      await openStep(page, SAMPLE_CARDS.draftJsa, 'Review & approve');
       await capture('review-draft');
       await pressButton(page, 'Approve');
       await capture('review-blockers');
@@ -28,7 +18,7 @@ export const scenes: Scene[] = [
   {
     name: 'sign and approve',
     async run({ page, capture }) {
-      await openStep(page, /^Drainage trench/, 'Review & approve');
+      await openStep(page, SAMPLE_CARDS.jhaInReview, 'Review & approve');
       await capture('review-in-review');
       await pressButton(page, 'Sign as reviewer');
       await capture('signature-empty');
@@ -51,7 +41,7 @@ export const scenes: Scene[] = [
   {
     name: 'communication record',
     async run({ page, capture }) {
-      await openStep(page, APPROVED_RAMS, 'Communication record');
+      await openStep(page, SAMPLE_CARDS.approvedRams, 'Communication record');
       await capture('communication-filled');
       await pressButton(page, /Lee Marsh.*Signed/);
       await capture('communication-signed-row');
@@ -63,7 +53,7 @@ export const scenes: Scene[] = [
   {
     name: 'briefing',
     async run({ page, capture }) {
-      await pressButton(page, APPROVED_RAMS);
+      await pressButton(page, SAMPLE_CARDS.approvedRams);
       await pressButton(page, /^Brief the crew/);
       for (const topic of ['job', 'steps', 'hazards', 'ppe']) {
         await capture(`briefing-${topic}`);
@@ -83,7 +73,7 @@ export const scenes: Scene[] = [
   {
     name: 'dictation',
     async run({ page, capture, setFaults }) {
-      await openStep(page, /^Gutter clearance,/, 'Permits');
+      await openStep(page, SAMPLE_CARDS.draftJsa, 'Permits');
       await pressButton(page, /^Dictate /);
       await page.getByText('Listening…').waitFor();
       await capture('dictation-listening');
@@ -99,7 +89,7 @@ export const scenes: Scene[] = [
     name: 'microphone denied',
     faults: ['microphoneDenied'],
     async run({ page, capture }) {
-      await openStep(page, /^Gutter clearance,/, 'Permits');
+      await openStep(page, SAMPLE_CARDS.draftJsa, 'Permits');
       await page.getByText('Enable speech in Settings').waitFor();
       await capture('dictation-denied');
     },

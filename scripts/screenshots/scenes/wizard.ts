@@ -1,59 +1,27 @@
-import type { Page } from 'playwright-core';
-
-import { pressButton } from '../pressButton';
+import {
+  createDraft,
+  getButton,
+  getField,
+  getRadio,
+  goToStep,
+  openStep,
+  pressButton,
+  SAMPLE_CARDS,
+  scrollToText,
+} from '../pageActions';
 import type { Scene } from '../Scene';
-
-const DRAFT_JSA = /^Gutter clearance,/;
-const APPROVED_RAMS = /^Flat roof repair, ACME-0002-v2/;
-const APPROVED_SWMS = /^Switchboard replacement,/;
-const JHA_IN_REVIEW = /^Drainage trench/;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last();
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-async function openStep(page: Page, cardName: RegExp, stepLabel: string): Promise<void> {
-  await pressButton(page, cardName);
-  await pressButton(page, new RegExp(`^${stepLabel},`));
-  await getButton(page, 'Go to step').waitFor();
-}
-
-async function goToStep(page: Page, stepLabel: string): Promise<void> {
-  await pressButton(page, 'Go to step');
-  await pressButton(page, new RegExp(`^${stepLabel},`));
-  await getButton(page, 'Close').waitFor({ state: 'detached' });
-}
-
-async function scrollToText(page: Page, text: string | RegExp): Promise<void> {
-  await page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
-
-async function createDraft(page: Page): Promise<void> {
-  await pressButton(page, 'New document');
-  await getField(page, 'Title').fill('Roof repair');
-  await getField(page, 'Project name').fill('Mill Lane Primary');
-  await pressButton(page, 'Create');
-  await getButton(page, 'Go to step').waitFor();
-}
 
 export const scenes: Scene[] = [
   {
     name: 'project',
     async run({ page, capture }) {
-      await openStep(page, DRAFT_JSA, 'Project');
+      await openStep(page, SAMPLE_CARDS.draftJsa, 'Project');
       await capture('wizard-project');
       await pressButton(page, 'Go to step');
       await capture('wizard-step-list');
       await pressButton(page, 'Close');
       await getField(page, 'Title').fill('');
-      await page.getByRole('radio', { name: 'SWMS' }).click();
+      await getRadio(page, /^SWMS/).click();
       await capture('wizard-project-invalid');
       await scrollToText(page, 'More details');
       await capture('wizard-project-swms');
@@ -66,7 +34,7 @@ export const scenes: Scene[] = [
   {
     name: 'crew',
     async run({ page, capture }) {
-      await openStep(page, DRAFT_JSA, 'Workforce');
+      await openStep(page, SAMPLE_CARDS.draftJsa, 'Workforce');
       await page.getByRole('checkbox', { name: /Tomasz Kowal/ }).check();
       await page.getByRole('checkbox', { name: /Dana Okafor/ }).check();
       await pressButton(page, 'Supervisor');
@@ -89,7 +57,7 @@ export const scenes: Scene[] = [
   {
     name: 'method',
     async run({ page, capture }) {
-      await openStep(page, DRAFT_JSA, 'Method statement');
+      await openStep(page, SAMPLE_CARDS.draftJsa, 'Method statement');
       await capture('wizard-method');
       await pressButton(page, /^Methodology and sequence,/);
       await scrollToText(page, 'Methodology and sequence');
@@ -109,7 +77,7 @@ export const scenes: Scene[] = [
   {
     name: 'sections',
     async run({ page, capture }) {
-      await openStep(page, DRAFT_JSA, 'Tools & equipment');
+      await openStep(page, SAMPLE_CARDS.draftJsa, 'Tools & equipment');
       await capture('wizard-tools');
       await scrollToText(page, 'Personal protective equipment');
       await capture('wizard-tools-ppe');
@@ -134,8 +102,8 @@ export const scenes: Scene[] = [
   {
     name: 'linked field',
     async run({ page, capture }) {
-      await openStep(page, DRAFT_JSA, 'Project');
-      await page.getByRole('radio', { name: 'SWMS' }).click();
+      await openStep(page, SAMPLE_CARDS.draftJsa, 'Project');
+      await getRadio(page, /^SWMS/).click();
       await goToStep(page, 'Review & approve');
       await pressButton(page, /^\d+ warnings/);
       await pressButton(page, /who monitors/);
@@ -168,7 +136,7 @@ export const scenes: Scene[] = [
   {
     name: 'loading and error',
     async run({ page, capture, setFaults }) {
-      await openStep(page, DRAFT_JSA, 'Project');
+      await openStep(page, SAMPLE_CARDS.draftJsa, 'Project');
       await setFaults(['slowSql']);
       await pressButton(page, 'Next: Workforce');
       await capture('wizard-loading');
@@ -180,7 +148,7 @@ export const scenes: Scene[] = [
   {
     name: 'approved',
     async run({ page, capture }) {
-      await openStep(page, APPROVED_RAMS, 'Workforce');
+      await openStep(page, SAMPLE_CARDS.approvedRams, 'Workforce');
       await capture('wizard-read-only-workforce');
       await pressButton(page, 'Next: Competencies');
       await capture('wizard-read-only-competencies');
@@ -198,14 +166,14 @@ export const scenes: Scene[] = [
   {
     name: 'approved SWMS',
     async run({ page, capture }) {
-      await openStep(page, APPROVED_SWMS, 'Project');
+      await openStep(page, SAMPLE_CARDS.overdueSwms, 'Project');
       await capture('wizard-read-only-project');
     },
   },
   {
     name: 'in review',
     async run({ page, capture }) {
-      await openStep(page, JHA_IN_REVIEW, 'Permits');
+      await openStep(page, SAMPLE_CARDS.jhaInReview, 'Permits');
       await capture('wizard-read-only-text');
     },
   },

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { pressButton } from '../pressButton';
+import { pressButton } from '../pageActions';
 import type { Scene } from '../Scene';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Wojciechowska';
