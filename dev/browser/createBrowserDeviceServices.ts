@@ -12,8 +12,8 @@ import { opfsFileBackend } from './opfsFileBackend';
 import { printOnServer, servedFontSource } from './printing';
 import { createSampleDictation } from './sampleDictation';
 
-export async function createBrowserDeviceServices(): Promise<DeviceServices> {
-  const fileStorage = createFileStorage(opfsFileBackend, '/sandbox');
+export async function createBrowserDeviceServices(fileBackend = opfsFileBackend): Promise<DeviceServices> {
+  const fileStorage = createFileStorage(fileBackend, '/sandbox');
   await fileStorage.createDirectory(fileStorage.cacheDirectory);
   const downloader = createDownloader(fileStorage);
 
