@@ -3,7 +3,13 @@ import { NitroSQLite, type NitroSQLiteConnection, open } from 'react-native-nitr
 import { DATABASE_FILE_NAME, type SqlConnection } from '../storage';
 import { DATA_DIRECTORY_NAME } from './fileStorage';
 
-function openDatabase(): NitroSQLiteConnection {
+/**
+ * Android recreates the activity when the text size or language changes, or to reclaim memory. That mounts the app
+ * again in the same JavaScript runtime, where the library still holds this connection and refuses a second one.
+ */
+let activeConnection: NitroSQLiteConnection | null = null;
+
+function openConnection(): NitroSQLiteConnection {
   const options = { name: DATABASE_FILE_NAME, location: DATA_DIRECTORY_NAME };
   try {
     return open(options);
@@ -15,13 +21,24 @@ function openDatabase(): NitroSQLiteConnection {
   }
 }
 
+function closeActiveConnection(): void {
+  activeConnection?.close();
+  activeConnection = null;
+}
+
 export async function openSqlConnection(): Promise<SqlConnection> {
-  const database = openDatabase();
+  closeActiveConnection();
+  const connection = openConnection();
+  activeConnection = connection;
   return {
     async execute(sql, parameters) {
-      const { rows, rowsAffected } = await database.executeAsync(sql, parameters);
+      // The library addresses a database by name, so a statement would otherwise enter the next connection's transaction.
+      if (connection !== activeConnection) throw new Error('execute was called on a closed connection');
+      const { rows, rowsAffected } = await connection.executeAsync(sql, parameters);
       return { rows: rows._array, rowsAffected };
     },
-    close: async () => database.close(),
+    async close() {
+      if (connection === activeConnection) closeActiveConnection();
+    },
   };
 }
