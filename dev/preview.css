@@ -40,3 +40,12 @@ textarea {
   min-width: 0;
   outline: none;
 }
+
+[tabindex='-1'] {
+  outline: none;
+}
+
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -39,6 +39,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** A signature stroke must not start the back swipe. */
 const DRAWING_SCREEN_OPTIONS = { gestureEnabled: false };
 
+/** From iOS 26 the back swipe can start anywhere, so it would take over a slider's drag. This keeps it to the edge. */
+const SLIDER_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** Reopens the evidence form when Android ended the process while the camera was open. */
 function getInitialState(interruptedForm: string | null): InitialState | undefined {
   const params = getInterruptedEvidenceRoute(interruptedForm);
@@ -73,7 +76,7 @@ export function RootNavigator() {
             <Stack.Screen name="VersionHistory" component={VersionHistoryScreen} />
             <Stack.Screen name="VersionComparison" component={VersionComparisonScreen} />
             <Stack.Screen name="Wizard" component={WizardScreen} />
-            <Stack.Screen name="HazardEditor" component={HazardEditorScreen} />
+            <Stack.Screen name="HazardEditor" component={HazardEditorScreen} options={SLIDER_SCREEN_OPTIONS} />
             <Stack.Screen name="AddHazard" component={AddHazardScreen} />
             <Stack.Screen name="SubstanceEditor" component={SubstanceEditorScreen} />
             <Stack.Screen name="Signature" component={SignatureScreen} options={DRAWING_SCREEN_OPTIONS} />

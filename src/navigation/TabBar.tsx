@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -21,12 +21,23 @@ const TABS = [
 
 const MAX_BADGE_COUNT = 99;
 
+/** iOS has no trait for `tab` or `tablist`. VoiceOver announces the children of a `tabbar` as tabs. */
+const TAB_LIST_PROPS: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { dueCount } = useEvidenceDue();
+
+  function selectTab(name: string): void {
+    // On the selected tab, this event scrolls its list to the top.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} collapsable={false} style={styles.tabs}>
         {TABS.map(({ name, label, icon }) => {
           const isSelected = state.routes[state.index]?.name === name;
           const color = isSelected ? 'accent' : 'textSecondary';
@@ -37,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={isSelected}
               aria-label={badgeCount > 0 ? `${label}, ${formatCount(badgeCount, 'record')} due` : label}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => selectTab(name)}
               style={styles.tab}
             >
               <View>

@@ -19,7 +19,7 @@ interface SaveQueueState {
 
 export interface SaveQueue {
   store: StoreApi<SaveQueueState>;
-  /** Replaces any pending save for `key`, and restarts the debounce timer. */
+  /** Appends `pendingSave` in place of any earlier one for `key`, and restarts the debounce timer. */
   enqueue: (key: string, pendingSave: PendingSave) => void;
   /** Runs every pending save in order. A failure rejects and leaves that save and the later ones pending. */
   flush: () => Promise<void>;
@@ -28,8 +28,8 @@ export interface SaveQueue {
   cancelTimer: () => void;
 }
 
-/** `onError` receives each failure. A save that throws `RuleError` is discarded, because no retry could succeed. */
-export function createSaveQueue(onError: (error: unknown) => void): SaveQueue {
+/** A save that throws `RuleError` is discarded, because no retry could succeed. `onDiscard` receives that error. */
+export function createSaveQueue(onDiscard: (error: RuleError) => void): SaveQueue {
   const store = createStore<SaveQueueState>(() => ({ pendingSaves: new Map(), failure: null }));
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
   let activeFlush: Promise<void> | null = null;
@@ -45,11 +45,11 @@ export function createSaveQueue(onError: (error: unknown) => void): SaveQueue {
     try {
       await pendingSave.save();
     } catch (error) {
-      onError(error);
       if (!(error instanceof RuleError)) {
         store.setState({ failure: { error } });
         throw error;
       }
+      onDiscard(error);
     }
     removeSave(key, pendingSave);
   }
@@ -73,12 +73,15 @@ export function createSaveQueue(onError: (error: unknown) => void): SaveQueue {
   }
 
   function requestFlush(): void {
-    // runSave has already reported the failure.
+    // runSave has already stored the error in `failure`.
     flush().catch(() => undefined);
   }
 
   function enqueue(key: string, pendingSave: PendingSave): void {
-    store.setState(({ pendingSaves }) => ({ pendingSaves: new Map(pendingSaves).set(key, pendingSave) }));
+    const pendingSaves = new Map(store.getState().pendingSaves);
+    // Map.set keeps the position of an existing key, which would let an earlier edit to a related field undo this one.
+    pendingSaves.delete(key);
+    store.setState({ pendingSaves: pendingSaves.set(key, pendingSave) });
     cancelTimer();
     debounceTimer = setTimeout(requestFlush, AUTOSAVE_DEBOUNCE_MS);
   }

@@ -2,12 +2,12 @@ import { RuleError } from '@/domain/errors';
 import { createSaveQueue } from '@/stores/saveQueue';
 
 function arrangeQueue() {
-  const onError = jest.fn();
-  const queue = createSaveQueue(onError);
+  const onDiscard = jest.fn();
+  const queue = createSaveQueue(onDiscard);
   const savedValues = [];
   const enqueueValue = (key, value, beforeSave = async () => undefined) =>
     queue.enqueue(key, { value, save: () => beforeSave().then(() => void savedValues.push(value)) });
-  return { queue, savedValues, enqueueValue, onError };
+  return { queue, savedValues, enqueueValue, onDiscard };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -52,11 +52,20 @@ test('retries a failed save on the next flush', async () => {
 });
 
 test('reports a save that a rule refuses and continues with the next', async () => {
-  const { queue, savedValues, enqueueValue, onError } = arrangeQueue();
+  const { queue, savedValues, enqueueValue, onDiscard } = arrangeQueue();
   const error = new RuleError('Locked', 'Locked');
   enqueueValue('title', 'refused', () => Promise.reject(error));
   enqueueValue('client', 'saved');
   await queue.flush();
-  expect(onError).toHaveBeenCalledWith(error);
+  expect(onDiscard).toHaveBeenCalledWith(error);
   expect(savedValues).toEqual(['saved']);
+});
+
+test('saves a field that is edited again after the fields edited in between', async () => {
+  const { queue, savedValues, enqueueValue } = arrangeQueue();
+  enqueueValue('crew', 'add worker');
+  enqueueValue('supervisor', 'make supervisor');
+  enqueueValue('crew', 'remove worker');
+  await queue.flush();
+  expect(savedValues).toEqual(['make supervisor', 'remove worker']);
 });

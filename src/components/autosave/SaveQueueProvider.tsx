@@ -1,10 +1,14 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { useStore } from 'zustand';
 
+import { NoticeContext } from '@/components/common/NoticeSlot';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { getUserMessage } from '@/domain/errors';
 import { SaveQueueContext } from '@/hooks/useSaveQueue';
 import { createSaveQueue } from '@/stores/saveQueue';
+
+import { SaveFailureNotice } from './SaveFailureNotice';
 
 interface SaveQueueProviderProps {
   children: ReactNode;
@@ -15,6 +19,7 @@ export function SaveQueueProvider({ children }: SaveQueueProviderProps) {
   const [saveQueue] = useState(() =>
     createSaveQueue((error) => showToast({ message: `Not saved. ${getUserMessage(error)}`, tone: 'error' })),
   );
+  const failure = useStore(saveQueue.store, (state) => state.failure);
 
   useEffect(() => {
     // Leaving the foreground saves before the OS can end the process. Returning retries a failed save.
@@ -25,5 +30,9 @@ export function SaveQueueProvider({ children }: SaveQueueProviderProps) {
     };
   }, [saveQueue]);
 
-  return <SaveQueueContext value={saveQueue}>{children}</SaveQueueContext>;
+  return (
+    <SaveQueueContext value={saveQueue}>
+      <NoticeContext value={failure && <SaveFailureNotice error={failure.error} />}>{children}</NoticeContext>
+    </SaveQueueContext>
+  );
 }

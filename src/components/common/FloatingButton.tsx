@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { Keyboard } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
@@ -11,7 +12,14 @@ interface FloatingButtonProps {
 
 export function FloatingButton({ label, onPress }: FloatingButtonProps) {
   const styles = useStyles();
-  return <Button label={label} icon={Plus} onPress={onPress} style={styles.button} />;
+
+  function handlePress(): void {
+    // The next screen's KeyboardAvoidingView would not avoid a keyboard that a search field left open.
+    Keyboard.dismiss();
+    onPress();
+  }
+
+  return <Button label={label} icon={Plus} onPress={handlePress} style={styles.button} />;
 }
 
 const useStyles = createThemedStyles(({ shadows, spacing }) => ({

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
-import { FocusedFieldContext } from './FocusedFieldContext';
+import { FocusedFieldContext, type FocusedField } from './FocusedFieldContext';
 
 const FIELD_MARGIN = 12;
 
@@ -22,23 +22,24 @@ export function FormScrollView({ children, contentStyle, bottomInset = true, ref
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const focusedFieldRef = useRef<View>(null);
+  const focusedFieldRef = useRef<FocusedField>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollViewRef.current, []);
 
   const scrollToFocusedField = useCallback(() => {
-    if (!contentRef.current) return;
-    focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    const field = focusedFieldRef.current;
+    if (!field || !contentRef.current) return;
+    field.view.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const viewport = viewportRef.current;
-      // For a field taller than the viewport, only the platform knows the caret position and scrolls to it.
-      if (height > viewport.height) return;
-      const minOffset = top + height + FIELD_MARGIN - viewport.height;
+      // In a field taller than the viewport, show the caret's line. No event reports it, so it is estimated.
+      const requiredHeight = height > viewport.height ? height * field.getCaretFraction() : height;
+      const minOffset = top + requiredHeight + FIELD_MARGIN - viewport.height;
       if (minOffset > viewport.offset) scrollViewRef.current?.scrollTo({ y: minOffset });
     });
   }, []);
 
   const setFocusedField = useCallback(
-    (field: View | null) => {
+    (field: FocusedField | null) => {
       focusedFieldRef.current = field;
       scrollToFocusedField();
     },

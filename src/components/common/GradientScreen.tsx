@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
   ScrollView,
@@ -44,9 +45,12 @@ export function GradientScreen({ header, footer, children }: GradientScreenProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { backdrop, scrollProps } = useStatusBarBackdrop();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   return (
     <Screen lightStatusBar footer={footer}>
       <ScrollView
+        ref={scrollViewRef}
         {...scrollProps}
         contentContainerStyle={[styles.container, !footer && { paddingBottom: insets.bottom }]}
       >
@@ -80,9 +84,13 @@ export function GradientListScreen<Item>(props: GradientListScreenProps<Item>) {
   const { header, renderItem, controls, emptyState, floatingButton, itemGap = spacing.md, ...listProps } = props;
   const styles = useStyles();
   const { backdrop, scrollProps } = useStatusBarBackdrop();
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
   return (
     <Screen lightStatusBar>
       <FlatList
+        ref={listRef}
+        keyboardDismissMode="on-drag"
         {...scrollProps}
         {...listProps}
         ListHeaderComponent={

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { joinText } from '@/domain/text';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { AppText } from './AppText';
@@ -16,7 +17,7 @@ const MAX_FONT_SCALE = 1.4;
 
 interface NavigationHeaderProps {
   title: string;
-  subtitle?: ReactNode;
+  subtitle?: string;
   onBack: () => void;
   onTitlePress?: () => void;
   titleAccessibilityLabel?: string;
@@ -43,7 +44,7 @@ export function NavigationHeader(props: NavigationHeaderProps) {
         </AppText>
         {onTitlePress && <Icon icon={ChevronDown} size={16} />}
       </View>
-      {typeof subtitle === 'string' ? (
+      {!!subtitle && (
         <AppText
           variant="caption"
           color="textSecondary"
@@ -53,8 +54,6 @@ export function NavigationHeader(props: NavigationHeaderProps) {
         >
           {subtitle}
         </AppText>
-      ) : (
-        subtitle
       )}
     </>
   );
@@ -63,7 +62,12 @@ export function NavigationHeader(props: NavigationHeaderProps) {
       <View style={styles.toolbar}>
         <IconButton icon={ChevronLeft} accessibilityLabel="Go back" onPress={onBack} />
         {onTitlePress ? (
-          <Touchable aria-label={titleAccessibilityLabel} onPress={() => onTitlePress()} style={styles.center}>
+          <Touchable
+            aria-label={titleAccessibilityLabel}
+            aria-valuetext={joinText([title, subtitle], ', ')}
+            onPress={() => onTitlePress()}
+            style={styles.center}
+          >
             {titleContent}
           </Touchable>
         ) : (

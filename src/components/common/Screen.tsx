@@ -1,10 +1,13 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/useTheme';
+
+import { NoticeSlot } from './NoticeSlot';
 
 interface ScreenProps {
   /** Must include the top safe area, as `NavigationHeader` does. */
@@ -21,6 +24,7 @@ export function Screen({ header, footer, lightStatusBar = false, children }: Scr
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   // An edge-to-edge Android window does not resize for the keyboard, so both platforms need the padding.
   // The negative offset lets the keyboard cover the footer's safe area.
   return (
@@ -28,6 +32,7 @@ export function Screen({ header, footer, lightStatusBar = false, children }: Scr
       {isFocused && <StatusBar barStyle={lightStatusBar || isDark ? 'light-content' : 'dark-content'} />}
       {header}
       <View style={[styles.body, { marginLeft: insets.left, marginRight: insets.right }]}>{children}</View>
+      {isFocused && <NoticeSlot bottomInset={footer || hasTabBar ? 0 : insets.bottom} />}
       {footer}
     </KeyboardAvoidingView>
   );

@@ -16,6 +16,7 @@ export function ScreenList<Item>({
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       {...listProps}
       contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + insets.bottom }, contentContainerStyle]}
     />

@@ -10,7 +10,7 @@ import { useFieldStyles } from './useFieldStyles';
 
 const MULTILINE_MIN_HEIGHT = 110;
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onSelectionChange'> {
   value: string;
   onChangeText: (text: string) => void;
   /** A control at the end of the box, such as the dictation button. */
@@ -37,7 +37,8 @@ export function TextField({
   const setFocusedField = use(FocusedFieldContext);
   const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const { multiline, editable } = inputProps;
+  const caretFractionRef = useRef(1);
+  const { multiline, editable, value } = inputProps;
 
   return (
     <Field ref={fieldRef} label={label} hideLabel={hideLabel} hint={hint} error={error}>
@@ -57,13 +58,18 @@ export function TextField({
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
-            setFocusedField?.(fieldRef.current);
+            setFocusedField?.(
+              fieldRef.current && { view: fieldRef.current, getCaretFraction: () => caretFractionRef.current },
+            );
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
             setFocusedField?.(null);
             onBlur?.(event);
+          }}
+          onSelectionChange={({ nativeEvent: { selection } }) => {
+            caretFractionRef.current = selection.end < value.length ? selection.end / value.length : 1;
           }}
           scrollEnabled={!multiline}
           style={[fieldStyles.input, multiline && [styles.multiline, { minHeight }]]}
@@ -75,8 +81,7 @@ export function TextField({
 }
 
 const useStyles = createThemedStyles(({ spacing, typography }) => ({
-  // A native multiline input grows with its text. fieldSizing asks the same of a browser's textarea.
-  multiline: { lineHeight: typography.body.lineHeight, textAlignVertical: 'top', fieldSizing: 'content' },
+  multiline: { lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
   accessory: { marginRight: 2 },
   multilineAccessory: {
     alignSelf: 'flex-end',

@@ -13,17 +13,14 @@ export const useFieldStyles = createThemedStyles(({ colors, radius, sizes, spaci
   focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalidBox: { borderColor: colors.danger },
   readOnlyBox: { backgroundColor: colors.surfaceSunken },
-  // No lineHeight: it shifts the text of a single-line input on iOS. The box draws the focus ring.
+  // No lineHeight: it shifts the text of a single-line input on iOS.
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.textPrimary,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

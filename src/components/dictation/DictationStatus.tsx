@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
 import type { useDictation } from '@/hooks/dictation/useDictation';
 import type { DictationErrorCode } from '@/platform/input';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -28,6 +29,7 @@ interface DictationStatusProps {
 export function DictationStatus({ dictation }: DictationStatusProps) {
   const styles = useStyles();
   const { isDenied, isListening, partialText, failure } = dictation;
+  useAnnouncement(failure ? FAILURE_MESSAGES[failure.code] : undefined);
 
   if (isDenied) {
     return (

@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FocusedFieldContext } from '@/components/common/FocusedFieldContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { useOverlayTransition } from './useOverlayTransition';
@@ -20,16 +21,20 @@ const HIDDEN_OFFSETS = { bottom: 160, center: 16 };
 
 export interface ModalProps {
   visible: boolean;
-  /** The user asked to close: the scrim, the close button or Android's back button. */
+  /** The user asked to close: the scrim, the close button, a drag or Android's back button. */
   onClose: () => void;
   /** The modal has been dismissed, so iOS can now present a picker, a share sheet or another modal. */
   onClosed?: () => void;
+  /** The modal has finished opening, so Android can now show the keyboard for a field inside it. */
+  onOpened?: () => void;
 }
 
 interface ModalLayerProps extends ModalProps {
   placement: keyof typeof HIDDEN_OFFSETS;
   accessibilityLabel: string;
   panelStyle: StyleProp<ViewStyle>;
+  /** Moves the panel down. */
+  dragOffset?: Animated.Value;
   /** Rendered above the panel, across the whole modal. */
   foreground?: ReactNode;
   children: ReactNode;
@@ -48,16 +53,23 @@ export function ModalLayer(props: ModalLayerProps) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => props.onClose()}
     >
-      <ModalContent {...props} onHidden={() => setIsPresented(false)} />
+      {/* A field in the modal must not scroll the form behind it. */}
+      <FocusedFieldContext value={null}>
+        <ModalContent {...props} onHidden={() => setIsPresented(false)} />
+      </FocusedFieldContext>
     </Modal>
   );
 }
 
 function ModalContent(props: ModalLayerProps & { onHidden: () => void }) {
-  const { visible, onClose, onClosed, onHidden, placement, panelStyle, foreground, children } = props;
+  const { visible, onClose, onClosed, onOpened, onHidden, placement, panelStyle, dragOffset, foreground, children } =
+    props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const transition = useOverlayTransition(visible, HIDDEN_OFFSETS[placement], onHidden);
+  const { opacity, transform } = useOverlayTransition(visible, HIDDEN_OFFSETS[placement], () =>
+    visible ? onOpened?.() : onHidden(),
+  );
+  const panelTransform = dragOffset ? [...transform, { translateY: dragOffset }] : transform;
 
   // Modal's onDismiss exists on iOS only. There, Modal keeps its children mounted until the native dismissal
   // completes, so the unmount of this component marks the end of the dismissal on every platform.
@@ -68,10 +80,10 @@ function ModalContent(props: ModalLayerProps & { onHidden: () => void }) {
 
   return (
     <View style={[styles.fill, !visible && styles.inert]} onAccessibilityEscape={onClose}>
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, { opacity: transition.opacity }]}>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]}>
         <Pressable
           tabIndex={-1}
-          style={styles.scrimButton}
+          style={styles.fill}
           onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         />
       </Animated.View>
@@ -80,7 +92,7 @@ function ModalContent(props: ModalLayerProps & { onHidden: () => void }) {
         keyboardVerticalOffset={placement === 'bottom' ? -insets.bottom : 0}
         style={[styles.fill, styles[placement], { paddingTop: insets.top }]}
       >
-        <Animated.View style={[panelStyle, transition]}>{children}</Animated.View>
+        <Animated.View style={[panelStyle, { opacity, transform: panelTransform }]}>{children}</Animated.View>
       </KeyboardAvoidingView>
       {foreground}
     </View>
@@ -89,7 +101,6 @@ function ModalContent(props: ModalLayerProps & { onHidden: () => void }) {
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   fill: { flex: 1 },
-  scrimButton: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   inert: { pointerEvents: 'none' },
   scrim: { backgroundColor: colors.scrim },
   bottom: { alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },

@@ -5,6 +5,7 @@ import { useStore, type StoreApi } from 'zustand';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/useTheme';
 
@@ -35,6 +36,8 @@ export function ProgressDialog({
   const { colors } = useTheme();
   const { label, fraction } = useStore(progressStore);
   const [isCancelling, setIsCancelling] = useState(false);
+  const status = isCancelling ? 'Cancelling…' : label || 'Working…';
+  useAnnouncement(status);
 
   const closeDialog = useEffectEvent(onResult);
   useEffect(() => {
@@ -57,8 +60,8 @@ export function ProgressDialog({
     >
       <View style={styles.status}>
         <ActivityIndicator aria-hidden color={colors.accent} />
-        <AppText aria-live="polite" color="textSecondary" style={styles.label}>
-          {isCancelling ? 'Cancelling…' : label || 'Working…'}
+        <AppText color="textSecondary" style={styles.label}>
+          {status}
         </AppText>
       </View>
       {fraction !== undefined && <ProgressBar fraction={fraction} accessibilityLabel={dialogProps.title} />}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
@@ -11,6 +12,7 @@ export function PromptDialog(props: PromptOptions & QueuedModalProps<string | nu
   const { label, initialValue, confirmLabel, placeholder, onResult, ...dialogProps } = props;
   const [text, setText] = useState(initialValue);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const inputRef = useRef<TextInput>(null);
 
   function submitText() {
     setHasSubmitted(true);
@@ -26,6 +28,7 @@ export function PromptDialog(props: PromptOptions & QueuedModalProps<string | nu
     <Dialog
       {...dialogProps}
       onClose={closeIfUnchanged}
+      onOpened={() => inputRef.current?.focus()}
       actions={
         <>
           <Button label="Cancel" variant="secondary" fill onPress={() => onResult(null)} />
@@ -34,12 +37,12 @@ export function PromptDialog(props: PromptOptions & QueuedModalProps<string | nu
       }
     >
       <TextField
+        ref={inputRef}
         label={label}
         placeholder={placeholder}
         value={text}
         onChangeText={setText}
         error={hasSubmitted && isBlank(text) ? 'This cannot be empty.' : undefined}
-        autoFocus
         selectTextOnFocus
         enterKeyHint="done"
         onSubmitEditing={submitText}

@@ -1,14 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '@/components/common/ActionBar';
 import { AppText } from '@/components/common/AppText';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { IconButton } from '@/components/common/IconButton';
+import { NoticeSlot } from '@/components/common/NoticeSlot';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { ModalLayer, type ModalProps } from './ModalLayer';
+import { useSheetDrag } from './useSheetDrag';
 
 export interface SheetProps extends ModalProps {
   title: string;
@@ -28,6 +31,8 @@ export function SheetModal({
 }: SheetProps & { foreground?: ReactNode }) {
   const styles = useStyles();
   const { visible, onClose } = modalProps;
+  const insets = useSafeAreaInsets();
+  const { dragOffset, responderProps } = useSheetDrag(visible, onClose);
 
   useEffect(() => {
     if (visible) Keyboard.dismiss();
@@ -37,15 +42,18 @@ export function SheetModal({
     <ModalLayer
       {...modalProps}
       placement="bottom"
+      dragOffset={dragOffset}
       accessibilityLabel={title}
       panelStyle={[styles.sheet, layout === 'list' && styles.list]}
     >
-      <View style={styles.handle} />
-      <View style={styles.header}>
-        <AppText role="heading" variant="section" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.title}>
-          {title}
-        </AppText>
-        <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />
+      <View {...responderProps}>
+        <View style={styles.handle} />
+        <View style={styles.header}>
+          <AppText role="heading" variant="section" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />
+        </View>
       </View>
       {layout === 'list' ? (
         <View style={styles.list}>{children}</View>
@@ -54,6 +62,7 @@ export function SheetModal({
           {children}
         </FormScrollView>
       )}
+      <NoticeSlot bottomInset={footer ? 0 : insets.bottom} />
       {footer && <ActionBar>{footer}</ActionBar>}
     </ModalLayer>
   );

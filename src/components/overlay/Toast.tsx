@@ -29,7 +29,9 @@ export function Toast({ toast: { message, tone = 'success', action }, onDismiss 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [visible, setVisible] = useState(true);
-  const transition = useOverlayTransition(visible, HIDDEN_OFFSET, onDismiss);
+  const transition = useOverlayTransition(visible, HIDDEN_OFFSET, () => {
+    if (!visible) onDismiss();
+  });
   const durationMs = action || tone === 'error' ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
   useAnnouncement(message);
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { createStore } from 'zustand';
 
 import { Button } from '@/components/common/Button';
@@ -14,6 +15,8 @@ export function createOverlay(store: OverlayStore): Overlay {
   let nextId = 0;
 
   function enqueueModal<Result>(renderModal: (props: QueuedModalProps<Result>) => ReactNode): Promise<Result> {
+    // KeyboardAvoidingView does not avoid a keyboard that opened before it mounted.
+    Keyboard.dismiss();
     return new Promise((resolve) => {
       const id = nextId++;
       let outcome: { result: Result } | undefined;

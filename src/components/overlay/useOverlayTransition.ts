@@ -4,13 +4,16 @@ import { Animated, Easing } from 'react-native';
 import { useReducedMotion } from '@/theme/useReducedMotion';
 import { useTheme } from '@/theme/useTheme';
 
-/** Animates `opacity` with `visible`, and `translateY` from `hiddenOffset`. Reduced motion leaves only a short fade. */
-export function useOverlayTransition(visible: boolean, hiddenOffset: number, onHidden: () => void) {
+/**
+ * Animates `opacity` with `visible`, and `translateY` from `hiddenOffset`. Reduced motion leaves only a short fade.
+ * `onEnd` is called when a transition in either direction completes.
+ */
+export function useOverlayTransition(visible: boolean, hiddenOffset: number, onEnd: () => void) {
   const { motion } = useTheme();
   const isReducedMotion = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(0));
   const duration = isReducedMotion ? motion.feedbackMs : motion.overlayMs;
-  const notifyHidden = useEffectEvent(onHidden);
+  const notifyEnd = useEffectEvent(onEnd);
 
   useEffect(() => {
     const animation = Animated.timing(opacity, {
@@ -20,7 +23,7 @@ export function useOverlayTransition(visible: boolean, hiddenOffset: number, onH
       useNativeDriver: true,
     });
     animation.start(({ finished }) => {
-      if (finished && !visible) notifyHidden();
+      if (finished) notifyEnd();
     });
     return () => animation.stop();
   }, [opacity, visible, duration]);

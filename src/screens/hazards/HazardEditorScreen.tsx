@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
-import { SaveFailureBanner } from '@/components/autosave/SaveFailureBanner';
 import { ActionBar } from '@/components/common/ActionBar';
 import { Button } from '@/components/common/Button';
 import { FormScrollView } from '@/components/common/FormScrollView';
@@ -49,9 +47,6 @@ function HazardEditor({ content, hazard }: { content: DocumentContent; hazard: H
   const HazardView = isDraft ? EditableHazard : ReadOnlyHazard;
   useAnnouncement(`${positionLabel}, ${hazard.title}`);
 
-  // Dragging a slider to the right is also the iOS back swipe.
-  useEffect(() => navigation.setOptions({ gestureEnabled: !isDraft }), [isDraft, navigation]);
-
   function openHazard(hazardId: string): void {
     Keyboard.dismiss();
     navigation.setParams({ hazardId });
@@ -88,7 +83,6 @@ function HazardEditor({ content, hazard }: { content: DocumentContent; hazard: H
         </ActionBar>
       }
     >
-      <SaveFailureBanner />
       {/* The key starts each hazard at the top, with its optional parts collapsed. */}
       <FormScrollView key={hazard.id} bottomInset={false}>
         <HazardView hazard={hazard} details={content} editor={editor} />

@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { SaveFailureBanner } from '@/components/autosave/SaveFailureBanner';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { Screen } from '@/components/common/Screen';
@@ -28,7 +27,6 @@ export function CompanySettingsScreen({ navigation }: ScreenProps<'CompanySettin
   const regNoRef = useRef<TextInput>(null);
   return (
     <Screen header={<CompanyHeader onBack={navigation.goBack} />}>
-      <SaveFailureBanner />
       <FormScrollView>
         <LogoCard />
         <CompanyTextField

@@ -77,6 +77,38 @@ describe('wizard autosave', () => {
     expect(screen.getByLabelText(PERMITS_LABEL)).toHaveDisplayValue(PERMIT_TEXT);
   });
 
+  it('reports a failed save once, without a toast', async () => {
+    const { context } = await openDraftStep('Permits');
+    await setWritesFailing(context, true);
+
+    await typeText(PERMITS_LABEL, PERMIT_TEXT);
+
+    await screen.findByText('Your latest changes are not saved');
+    expect(screen.queryByText(/^Not saved\./)).not.toBeOnTheScreen();
+  });
+
+  it('still offers Retry on Home after a failed save', async () => {
+    const { context } = await openDraftStep('Permits');
+    await setWritesFailing(context, true);
+    await typeText(PERMITS_LABEL, PERMIT_TEXT);
+
+    await press('Go back');
+    await press('Go back');
+
+    await screen.findByRole('tab', { name: 'Documents' });
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('says so when Retry fails too', async () => {
+    const { context } = await openDraftStep('Permits');
+    await setWritesFailing(context, true);
+    await typeText(PERMITS_LABEL, PERMIT_TEXT);
+
+    await press('Retry');
+
+    expect(await screen.findByText('Your changes are still not saved')).toBeOnTheScreen();
+  });
+
   it('saves the text on Retry', async () => {
     const draft = await openDraftStep('Permits');
     await setWritesFailing(draft.context, true);

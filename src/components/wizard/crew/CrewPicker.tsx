@@ -81,7 +81,6 @@ export function CrewPicker({ details, editor, workers, onAddWorker }: CrewPicker
     <ScreenList
       data={rows}
       keyExtractor={({ worker }) => worker.id}
-      keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <View style={styles.header}>
           <SupervisorField binding={bindSupervisor()} crew={crew} />

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { ScreenList } from '@/components/common/ScreenList';
@@ -39,7 +40,12 @@ export const RiskList = memo(function RiskList({ documentId, editor, targetField
   const isOnlySearchResult = isSearch && items.filter((item) => item.kind === 'hazard').length === 1;
 
   const selectFilter = (filter: RiskFilter) => setView(createRiskListView(readHazards(), filter, view.query));
-  const openAddHazard = (title?: string) => navigation.navigate('AddHazard', { documentId, title });
+
+  function openAddHazard(title?: string): void {
+    // The form's KeyboardAvoidingView would not avoid a keyboard that the search field left open.
+    Keyboard.dismiss();
+    navigation.navigate('AddHazard', { documentId, title });
+  }
 
   function renderRow(item: HazardListItem) {
     switch (item.kind) {
@@ -112,7 +118,6 @@ export const RiskList = memo(function RiskList({ documentId, editor, targetField
       <ScreenList
         data={items}
         keyExtractor={(item) => item.key}
-        keyboardDismissMode="on-drag"
         initialNumToRender={12}
         renderItem={({ item }) => <HazardListCell item={item}>{renderRow(item)}</HazardListCell>}
         ListHeaderComponent={
