@@ -12,6 +12,9 @@ function translateSqlError(error: unknown): unknown {
   if (message.includes('DOCUMENT_READ_ONLY')) {
     return new RuleError(message, 'This version is locked, so the change was not made.', { cause: error });
   }
+  if (message.includes('constraint failed')) {
+    return new RuleError(message, 'This change no longer fits your records, so it was not made.', { cause: error });
+  }
   return error;
 }
 

@@ -1,4 +1,5 @@
-import { removeCrewMember, setSupervisor, unlinkEvidence } from '@/services/documents/editCrew';
+import { RuleError } from '@/domain/errors';
+import { linkEvidence, removeCrewMember, setSupervisor, unlinkEvidence } from '@/services/documents/editCrew';
 
 import { arrangeDocument } from '../../support/documentStates';
 import { insertWorker, readContent } from '../../support/services';
@@ -30,4 +31,10 @@ test('unlinks one evidence item', async () => {
   const { context, documentId, evidence } = await arrangeDocument('Draft');
   await unlinkEvidence(context, documentId, evidence.id);
   expect((await readContent(context, documentId)).evidence).toEqual([]);
+});
+
+test('throws RuleError for the evidence of a removed worker, so that the save queue does not retry it', async () => {
+  const { context, documentId, worker, evidence } = await arrangeDocument('Draft');
+  await removeCrewMember(context, documentId, worker.id);
+  await expect(linkEvidence(context, documentId, [evidence.id])).rejects.toThrow(RuleError);
 });
