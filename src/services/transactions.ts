@@ -1,7 +1,10 @@
 import { markUnexportedWrite } from '@/database/appState';
 import { getDocument, updateDocumentRow } from '@/database/documents';
 import type { Database } from '@/database/schema';
+import { deleteSignatures } from '@/database/signatures';
+import { getKeys } from '@/domain/collections';
 import { assertStatus } from '@/domain/documents';
+import { SIGN_OFF_ROLES } from '@/domain/signOff';
 
 import { getTimestamp, type ServiceContext } from './context';
 
@@ -39,7 +42,7 @@ export function editContent<Result>(
   return writeDocument(context, documentId, async (transaction) => {
     assertStatus(await getDocument(transaction, documentId), ['Draft']);
     const result = await operation(transaction);
-    await transaction.deleteFrom('signatures').where('documentId', '=', documentId).execute();
+    await deleteSignatures(transaction, documentId, getKeys(SIGN_OFF_ROLES));
     return result;
   });
 }

@@ -1,7 +1,6 @@
 import { getDocumentContent } from '@/database/documentContent';
 import { insertCrewSnapshot } from '@/database/documentCrew';
 import { getDocument, updateDocumentRow } from '@/database/documents';
-import type { Database } from '@/database/schema';
 import { BlockedError, getApprovalBlockers, getSubmissionBlockers, type Finding } from '@/domain/approval';
 import type { CalendarDate } from '@/domain/dates';
 import { assertStatus, type SafetyDocument } from '@/domain/documents';
@@ -13,9 +12,8 @@ function assertNoBlockers(blockers: Finding[]): void {
   if (blockers.length > 0) throw new BlockedError(blockers);
 }
 
-function markInReview(transaction: Database, draft: SafetyDocument, today: CalendarDate): Promise<void> {
-  const authoredOn = draft.authoredOn ?? draft.reviewedOn ?? draft.approvedOn ?? today;
-  return updateDocumentRow(transaction, draft.id, { status: 'InReview', authoredOn });
+function getAuthoredDate({ authoredOn, reviewedOn, approvedOn }: SafetyDocument, today: CalendarDate): CalendarDate {
+  return authoredOn ?? reviewedOn ?? approvedOn ?? today;
 }
 
 /** Throws `BlockedError` when the Draft is incomplete. */
@@ -24,7 +22,8 @@ export function submitForReview(context: ServiceContext, documentId: string): Pr
     const content = await getDocumentContent(transaction, documentId);
     assertStatus(content.document, ['Draft']);
     assertNoBlockers(getSubmissionBlockers(content));
-    await markInReview(transaction, content.document, getToday(context));
+    const authoredOn = getAuthoredDate(content.document, getToday(context));
+    await updateDocumentRow(transaction, documentId, { status: 'InReview', authoredOn });
   });
 }
 
@@ -44,10 +43,11 @@ export function approveDocument(context: ServiceContext, documentId: string): Pr
     assertStatus(content.document, ['Draft', 'InReview']);
     assertNoBlockers(getApprovalBlockers(content));
 
-    if (status === 'Draft') await markInReview(transaction, content.document, today);
+    if (status === 'Draft') await updateDocumentRow(transaction, documentId, { status: 'InReview' });
     await insertCrewSnapshot(transaction, documentId, content);
     await updateDocumentRow(transaction, documentId, {
       status: 'Approved',
+      authoredOn: getAuthoredDate(content.document, today),
       reviewedOn: reviewedOn ?? approvedOn ?? today,
       approvedOn: approvedOn ?? today,
     });

@@ -1,5 +1,6 @@
 import { getDocument, updateDocumentRow } from '@/database/documents';
 import type { Database } from '@/database/schema';
+import { deleteSignatures } from '@/database/signatures';
 import { getKeys } from '@/domain/collections';
 import { RuleError } from '@/domain/errors';
 import { SIGN_OFF_ROLES, type SignOffFields, type SignOffRole } from '@/domain/signOff';
@@ -7,10 +8,6 @@ import { isBlank } from '@/domain/text';
 
 import { getTimestamp, getToday, type ServiceContext } from '../context';
 import { writeDocument } from '../transactions';
-
-async function deleteSignatureRow(transaction: Database, documentId: string, role: SignOffRole): Promise<void> {
-  await transaction.deleteFrom('signatures').where('documentId', '=', documentId).where('role', '=', role).execute();
-}
 
 /** Allowed until approval. A changed name clears that person's signature. */
 export function updateSignOffFields(
@@ -24,7 +21,7 @@ export function updateSignOffFields(
     for (const role of getKeys(SIGN_OFF_ROLES)) {
       const { nameField } = SIGN_OFF_ROLES[role];
       const name = changes[nameField] ?? previous[nameField];
-      if (name.trim() !== previous[nameField].trim()) await deleteSignatureRow(transaction, documentId, role);
+      if (name.trim() !== previous[nameField].trim()) await deleteSignatures(transaction, documentId, [role]);
     }
   });
 }
@@ -70,5 +67,5 @@ export function signDocument(
 }
 
 export function removeSignature(context: ServiceContext, documentId: string, role: SignOffRole): Promise<void> {
-  return writeDocument(context, documentId, (transaction) => deleteSignatureRow(transaction, documentId, role));
+  return writeDocument(context, documentId, (transaction) => deleteSignatures(transaction, documentId, [role]));
 }

@@ -71,3 +71,10 @@ test('does not date the author or reviewer after a backdated approval', async ()
     approvedOn: '2027-01-04',
   });
 });
+
+test('dates the author on approval when the date was cleared during review', async () => {
+  const { context, documentId } = await arrangeDocument('InReview');
+  await updateSignOffFields(context, documentId, { authoredOn: null });
+  await approveDocument(context, documentId);
+  expect((await readContent(context, documentId)).document.authoredOn).toBe('2027-01-10');
+});

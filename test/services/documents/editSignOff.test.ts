@@ -1,6 +1,6 @@
 import { RuleError } from '@/domain/errors';
 import { updateSection } from '@/services/documents/editFields';
-import { signDocument, updateSignOffFields } from '@/services/documents/editSignOff';
+import { removeSignature, signDocument, updateSignOffFields } from '@/services/documents/editSignOff';
 
 import { arrangeDocument } from '../../support/documentStates';
 import { readContent, SIGNATURE_PATH } from '../../support/services';
@@ -48,4 +48,21 @@ test('keeps the signatures when a role title changes', async () => {
   const { context, documentId, readSignedRoles } = await arrangeSigned('InReview');
   await updateSignOffFields(context, documentId, { reviewerRole: 'Site manager' });
   expect(await readSignedRoles()).toEqual(['approver', 'reviewer']);
+});
+
+test.each([
+  ['a content change', (context, documentId) => updateSection(context, documentId, 'permits', { body: 'Hot work.' })],
+  ['a changed name', (context, documentId) => updateSignOffFields(context, documentId, { approverName: 'Lee Marsh' })],
+  ['its removal', (context, documentId) => removeSignature(context, documentId, 'approver')],
+])('clears the date of a signature after %s', async (_description, clearSignature) => {
+  const { context, documentId } = await arrangeSigned('Draft');
+  await clearSignature(context, documentId);
+  expect((await readContent(context, documentId)).document.approvedOn).toBeNull();
+});
+
+test('keeps the date of an unsigned role after a content change', async () => {
+  const { context, documentId } = await arrangeSigned('Draft');
+  await updateSignOffFields(context, documentId, { authoredOn: '2027-01-04' });
+  await updateSection(context, documentId, 'permits', { body: 'Hot work permit.' });
+  expect((await readContent(context, documentId)).document.authoredOn).toBe('2027-01-04');
 });
