@@ -1,3 +1,4 @@
+import { EMERGENCY_SITE_FIELD_KEYS, listLabeledTexts } from './documentFields';
 import { getVisibleSteps, getVisibleSubstances, type DocumentContent } from './documents';
 import { filterHazards } from './hazards';
 import { PPE_LABELS, type PpeKey } from './ppe';
@@ -77,10 +78,7 @@ function getEmergencyCards({ document, sections }: DocumentContent): BriefingCar
   if (sections.emergency.notApplicable) return [];
   const factCards = getFactCards({
     Call: document.emergencyNumber,
-    'First aider': document.firstAider,
-    'Assembly point': document.assemblyPoint,
-    'Nearest hospital': document.nearestHospital,
-    'Rescue plan': document.rescuePlan,
+    ...Object.fromEntries(listLabeledTexts(document, [...EMERGENCY_SITE_FIELD_KEYS, 'rescuePlan'])),
   });
   const points = splitLines(sections.emergency.body);
   return points.length > 0 ? [...factCards, { label: 'What to do', points }] : factCards;

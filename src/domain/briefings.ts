@@ -10,6 +10,11 @@ export function canEditBriefings(status: DocumentStatus): boolean {
   return status === 'Draft' || status === 'Approved';
 }
 
+/** Returns the crew members who have no row in this version's communication record. */
+export function getUnlistedCrew({ crew, briefings }: Pick<DocumentDetails, 'crew' | 'briefings'>): CrewMember[] {
+  return crew.filter((member) => !briefings.some((row) => row.workerId === member.id));
+}
+
 /** Returns the crew members who have not acknowledged a briefing on this version. */
 export function getUnbriefedCrew({ crew, briefings }: Pick<DocumentDetails, 'crew' | 'briefings'>): CrewMember[] {
   return crew.filter((member) => !briefings.some((row) => row.workerId === member.id && row.acknowledged));

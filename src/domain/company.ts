@@ -1,5 +1,6 @@
 import type { DateFormat } from './dates';
 import type { DocumentType } from './documents';
+import { joinText, splitLines } from './text';
 
 export const PAPER_SIZES = ['A4', 'Letter'] as const;
 export type PaperSize = (typeof PAPER_SIZES)[number];
@@ -68,4 +69,8 @@ export function createDefaultCompany(regionCode: string | null): Company {
     accentColor: '#1F4E79',
     ...REGIONS[region].defaults,
   };
+}
+
+export function formatContactLine({ address, phone, email }: Pick<Company, 'address' | 'phone' | 'email'>): string {
+  return joinText([splitLines(address).join(', '), phone, email]);
 }

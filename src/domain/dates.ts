@@ -32,6 +32,11 @@ export function formatCalendarDate(date: CalendarDate, dateFormat: DateFormat): 
   return format(parseCalendarDate(date), dateFormat);
 }
 
+/** Returns an empty string for null. */
+export function formatOptionalDate(date: CalendarDate | null, dateFormat: DateFormat): string {
+  return date === null ? '' : formatCalendarDate(date, dateFormat);
+}
+
 export function formatTimestamp(timestamp: Timestamp, dateFormat: DateFormat): string {
   return format(parseISO(timestamp), `${dateFormat}, HH:mm`);
 }

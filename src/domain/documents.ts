@@ -65,7 +65,7 @@ export interface SafetyDocument extends ContentFields, SignOffFields {
   parentId: string | null;
   status: DocumentStatus;
   givenToContractorOn: CalendarDate | null;
-  /** The project, site and client of the document that this one was duplicated from. */
+  /** The `listJobTerms` of each document that this one descends from through Duplicate. */
   previousJobTerms: string[];
   currentStepKey: WizardStepKey;
   createdAt: Timestamp;

@@ -1,12 +1,12 @@
 import { getKeys, getUniqueItems } from './collections';
 import type { CalendarDate } from './dates';
 import { EMPTY_CONTENT_FIELDS, EMPTY_HAZARD_ASSESSMENT, EMPTY_SIGN_OFF_FIELDS, indexSections } from './defaults';
+import { listJobTerms } from './documentFields';
 import type { DocumentContent, SafetyDocument } from './documents';
 import type { AttachmentCategory } from './files';
 import { getHazardText, type HazardEntry, type HazardTemplate, type HazardText } from './hazards';
 import { SECTION_LABELS } from './sections';
 import type { TemplateContent } from './templates';
-import { isBlank } from './text';
 
 /** What a new version starts with. It never has signatures or briefings. */
 export type DraftContent = Omit<DocumentContent, 'signatures' | 'briefings' | 'versions'>;
@@ -86,7 +86,7 @@ export function buildNewDraft(
     }),
   );
   const promptHazards = prompts
-    .filter((prompt) => !template.hazards.some((hazard) => hazard.id === prompt.id))
+    .filter((prompt) => !template.hazards.some(({ id, templateId }) => id === prompt.id || templateId === prompt.id))
     .map((prompt, index) => buildPromptEntry(prompt, documentId, templateHazards.length + index));
   const sectionEntries = getKeys(SECTION_LABELS).map((sectionKey) => ({
     documentId,
@@ -152,7 +152,7 @@ export function buildDuplicateDraft(
   identity: DraftIdentity,
   job: JobDetails & Pick<SafetyDocument, 'emergencyNumber'>,
 ): DraftContent {
-  const { projectName, siteAddress, client, principalContractor } = source.document;
+  const previousJobTerms = getUniqueItems([...source.document.previousJobTerms, ...listJobTerms(source.document)]);
   return {
     ...source,
     document: {
@@ -166,7 +166,7 @@ export function buildDuplicateDraft(
       nearestHospital: '',
       rescuePlan: '',
       workersConsulted: '',
-      previousJobTerms: [projectName, siteAddress, client, principalContractor].filter((term) => !isBlank(term)),
+      previousJobTerms,
     },
     hazards: source.hazards.map((hazard) => ({ ...hazard, actionDueOn: null, actionDone: false })),
     attachments: source.attachments.filter(({ category }) => DUPLICATED_ATTACHMENT_CATEGORIES.includes(category)),

@@ -69,7 +69,7 @@ function getMethodSummary(details: DocumentDetails): StepSummary {
   return completeCount === sectionKeys.length ? markComplete(text) : markInProgress(text);
 }
 
-function getRiskSummary({ hazards }: DocumentContent): StepSummary {
+function getRiskStepSummary({ hazards }: DocumentContent): StepSummary {
   const unansweredCount = filterHazards(hazards, 'Unanswered').length;
   if (unansweredCount === hazards.length) return NOT_STARTED;
   if (unansweredCount > 0) return markForAttention(`${unansweredCount} unanswered`);
@@ -106,7 +106,7 @@ export function getStepSummaries(content: DocumentContent, today: CalendarDate):
     workforce: getWorkforceSummary(content),
     competencies: getCompetenciesSummary(content, today),
     method: getMethodSummary(content),
-    risk: getRiskSummary(content),
+    risk: getRiskStepSummary(content),
     permits: getSectionSummary(content, 'permits'),
     access: getSectionSummary(content, 'access'),
     tools: getToolsSummary(content),

@@ -1,3 +1,6 @@
+import { getKeys } from './collections';
+import { joinText } from './text';
+
 /** The 18 kinds of high-risk construction work in Australia's model WHS Regulation 291, plus "Other". */
 export const HIGH_RISK_WORK_LABELS = {
   fall: 'Risk of falling more than 2 m',
@@ -21,3 +24,22 @@ export const HIGH_RISK_WORK_LABELS = {
   other: 'Other',
 } as const;
 export type HighRiskWorkKey = keyof typeof HIGH_RISK_WORK_LABELS;
+
+interface HighRiskWorkFields {
+  highRiskWork: HighRiskWorkKey[];
+  highRiskWorkOther: string;
+}
+
+/** "Other" has its description only while it is ticked. */
+export function getHighRiskWorkLabel(workKey: HighRiskWorkKey, fields: HighRiskWorkFields): string {
+  const hasDescription = workKey === 'other' && fields.highRiskWork.includes(workKey);
+  return joinText([HIGH_RISK_WORK_LABELS[workKey], hasDescription && fields.highRiskWorkOther], ': ');
+}
+
+/** Returns one line for each ticked kind, in the order of the checklist. */
+export function describeHighRiskWork(fields: HighRiskWorkFields): string {
+  return getKeys(HIGH_RISK_WORK_LABELS)
+    .filter((workKey) => fields.highRiskWork.includes(workKey))
+    .map((workKey) => getHighRiskWorkLabel(workKey, fields))
+    .join('\n');
+}

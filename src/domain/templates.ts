@@ -17,7 +17,7 @@ export const TEMPLATE_SECTOR_LABELS = {
 export type TemplateSector = keyof typeof TEMPLATE_SECTOR_LABELS;
 
 export interface TemplateHazard extends HazardText {
-  /** Becomes the hazard's ID in the document, and replaces the library prompt that has the same ID. */
+  /** Becomes the hazard's ID in the document. The hazard replaces a library prompt with this ID or `templateId`. */
   id: string;
   templateId: string | null;
   /** Indexes into `TemplateContent.steps`. */

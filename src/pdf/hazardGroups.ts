@@ -1,5 +1,6 @@
-import { getKeys, groupBy } from '@/domain/collections';
+import { groupBy } from '@/domain/collections';
 import { getVisibleSteps, type DocumentContent } from '@/domain/documents';
+import { groupHazardsByCategory } from '@/domain/hazardList';
 import { filterHazards, HAZARD_CATEGORY_LABELS, type HazardEntry } from '@/domain/hazards';
 import { splitLines } from '@/domain/text';
 
@@ -32,11 +33,10 @@ function groupByStep(content: DocumentContent, hazards: HazardEntry[]): Unnumber
 }
 
 function groupByCategory(hazards: HazardEntry[]): UnnumberedGroup[] {
-  const hazardsByCategory = groupBy(hazards, (hazard) => hazard.category);
-  return getKeys(HAZARD_CATEGORY_LABELS).map((category) => ({
-    title: HAZARD_CATEGORY_LABELS[category],
+  return groupHazardsByCategory(hazards).map((group) => ({
+    title: HAZARD_CATEGORY_LABELS[group.category],
     methodStepId: null,
-    hazards: hazardsByCategory.get(category) ?? [],
+    hazards: group.hazards,
   }));
 }
 

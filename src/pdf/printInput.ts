@@ -1,5 +1,5 @@
 import type { Company } from '@/domain/company';
-import { formatCalendarDate, type CalendarDate } from '@/domain/dates';
+import { formatOptionalDate, type CalendarDate } from '@/domain/dates';
 import type { DocumentContent } from '@/domain/documents';
 
 export interface PrintInput {
@@ -15,5 +15,5 @@ export interface PrintInput {
 
 /** Returns `date` in the company's format, or an empty string for null. */
 export function formatDate({ company }: PrintInput, date: CalendarDate | null): string {
-  return date === null ? '' : formatCalendarDate(date, company.dateFormat);
+  return formatOptionalDate(date, company.dateFormat);
 }

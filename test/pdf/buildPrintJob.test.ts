@@ -192,3 +192,18 @@ describe('the communication record', () => {
     expect(blankTableText).not.toContain('Dana Okafor');
   });
 });
+
+test('names only the PPE of a hazard that the checklist still has', () => {
+  const hazards = [buildHazard({ ppe: ['harness', 'hardHat'] })];
+  expect(renderPlainText({ document: { ppe: ['hardHat'] }, hazards })).toMatch(/Wear: Hard hat(?!,)/);
+});
+
+test('does not list a hazard as not applicable while a copy of it is assessed', () => {
+  const hazards = [buildHazard(), buildHazard({ id: 'copy', applicability: 'NA' })];
+  expect(getChapterTitles({ hazards })).not.toContain('Marked not applicable');
+});
+
+test('gives no approval date in the revision history of an unapproved version', () => {
+  const [, history] = renderPlainText({ document: { approvedOn: '2027-01-04' } }).split('Revision history');
+  expect(history).not.toContain('4 Jan 2027');
+});

@@ -1,4 +1,4 @@
-import type { DateFormat } from '../dates';
+import { formatOptionalDate, type DateFormat } from '../dates';
 import { getVisibleSteps, getVisibleSubstances, type DocumentContent } from '../documents';
 import { ATTACHMENT_CATEGORY_LABELS } from '../files';
 import { CONTROL_TYPE_LABELS, filterHazards, HAZARD_CATEGORY_LABELS } from '../hazards';
@@ -7,7 +7,7 @@ import type { MethodStep } from '../sections';
 import { EXPOSURE_ROUTE_LABELS, GHS_CLASS_LABELS } from '../substances';
 import { EVIDENCE_KIND_LABELS } from '../workforce';
 import { compareItems, type Change, type ComparableItem } from './compareItems';
-import { formatOptionalDate, listTextItems } from './textItems';
+import { listTextItems } from './textItems';
 
 export const CHANGE_GROUP_LABELS = {
   hazards: 'Hazards',

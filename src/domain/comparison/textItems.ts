@@ -1,50 +1,24 @@
-import { formatCalendarDate, type CalendarDate, type DateFormat } from '../dates';
+import { formatCalendarDate, formatOptionalDate, type DateFormat } from '../dates';
+import { EMERGENCY_FIELD_KEYS, listLabeledTexts, PROJECT_FIELD_KEYS, SWMS_FIELD_KEYS } from '../documentFields';
 import { DOCUMENT_TYPE_LABELS, type DocumentContent, type SafetyDocument } from '../documents';
 import { SECTION_LABELS } from '../sections';
-import { HIGH_RISK_WORK_LABELS } from '../swms';
+import { describeHighRiskWork } from '../swms';
 import type { ComparableItem } from './compareItems';
-
-export function formatOptionalDate(date: CalendarDate | null, dateFormat: DateFormat): string {
-  return date === null ? '' : formatCalendarDate(date, dateFormat);
-}
 
 function getProjectFields(document: SafetyDocument, dateFormat: DateFormat): Record<string, string> {
   return {
     Type: DOCUMENT_TYPE_LABELS[document.type],
-    Title: document.title,
-    'Project name': document.projectName,
-    'Site address': document.siteAddress,
-    Client: document.client,
-    'Principal contractor': document.principalContractor,
-    'Scope of work': document.scope,
+    ...Object.fromEntries(listLabeledTexts(document, PROJECT_FIELD_KEYS)),
     'Start date': formatCalendarDate(document.startDate, dateFormat),
     'End date': formatOptionalDate(document.endDate, dateFormat),
     'Review date': formatOptionalDate(document.reviewDate, dateFormat),
   };
 }
 
-function getEmergencyFields(document: SafetyDocument): Record<string, string> {
-  return {
-    'Emergency number': document.emergencyNumber,
-    'First aider': document.firstAider,
-    'Assembly point': document.assemblyPoint,
-    'Nearest hospital': document.nearestHospital,
-    'Rescue plan': document.rescuePlan,
-  };
-}
-
 function getSwmsFields(document: SafetyDocument): Record<string, string> {
   return {
-    'High-risk work': document.highRiskWork
-      .map((key) => HIGH_RISK_WORK_LABELS[key])
-      .sort()
-      .join('\n'),
-    'Other high-risk work': document.highRiskWorkOther,
-    'Who ensures compliance': document.complianceOwner,
-    'How compliance is ensured': document.complianceMethod,
-    'Who reviews the controls': document.controlReviewOwner,
-    'How the controls are reviewed': document.controlReviewMethod,
-    'Workers consulted': document.workersConsulted,
+    'High-risk work': describeHighRiskWork(document),
+    ...Object.fromEntries(listLabeledTexts(document, SWMS_FIELD_KEYS)),
   };
 }
 
@@ -53,7 +27,8 @@ export function listTextItems({ document, sections }: DocumentContent, dateForma
   const items: ComparableItem[] = [{ id: 'project', title: 'Project', fields: getProjectFields(document, dateFormat) }];
   if (document.type === 'SWMS') items.push({ id: 'swms', title: 'SWMS details', fields: getSwmsFields(document) });
   for (const { sectionKey, body, notApplicable } of Object.values(sections)) {
-    const extraFields = sectionKey === 'emergency' && getEmergencyFields(document);
+    const extraFields =
+      sectionKey === 'emergency' && Object.fromEntries(listLabeledTexts(document, EMERGENCY_FIELD_KEYS));
     const fields = notApplicable ? { '': 'Not applicable' } : { '': body, ...extraFields };
     items.push({ id: sectionKey, title: SECTION_LABELS[sectionKey], fields });
   }

@@ -1,9 +1,17 @@
 import type { FindingTarget } from '../approval';
 import { getKeys } from '../collections';
+import {
+  EMERGENCY_FIELD_KEYS,
+  PROJECT_FIELD_KEYS,
+  SWMS_FIELD_KEYS,
+  TEXT_FIELD_LABELS,
+  type TextFieldKey,
+} from '../documentFields';
 import { getVisibleSteps, getVisibleSubstances, type DocumentContent } from '../documents';
+import type { AttachmentCategory } from '../files';
 import { filterHazards } from '../hazards';
 import { SECTION_LABELS, type SectionKey } from '../sections';
-import { WIZARD_STEP_KEYS } from '../wizardSteps';
+import { WIZARD_STEP_KEYS, type WizardStepKey } from '../wizardSteps';
 
 /** Text that the PDF prints, with the name of its field and a link to it. */
 export interface AuthorText {
@@ -12,28 +20,11 @@ export interface AuthorText {
   target: FindingTarget;
 }
 
-const PROJECT_FIELD_LABELS = {
-  title: 'The title',
-  projectName: 'The project name',
-  siteAddress: 'The site address',
-  client: 'The client',
-  principalContractor: 'The principal contractor',
-  scope: 'The scope of work',
-};
-
-const SWMS_FIELD_LABELS = {
-  complianceOwner: 'Who ensures compliance',
-  complianceMethod: 'How compliance is ensured',
-  controlReviewOwner: 'Who reviews the controls',
-  controlReviewMethod: 'How the controls are reviewed',
-  workersConsulted: 'Workers consulted',
-};
-
-const EMERGENCY_FIELD_LABELS = {
-  firstAider: 'The first aider',
-  assemblyPoint: 'The assembly point',
-  nearestHospital: 'The nearest hospital',
-  rescuePlan: 'The rescue plan',
+/** The step that lists each category of file that Duplicate keeps. */
+const ATTACHMENT_STEP_KEYS: Partial<Record<AttachmentCategory, WizardStepKey>> = {
+  PAT: 'tools',
+  COSHH: 'substances',
+  SDS: 'substances',
 };
 
 /** Links to the section's own step when it has one, otherwise to the Method statement step. */
@@ -41,24 +32,35 @@ export function getSectionTarget(sectionKey: SectionKey): FindingTarget {
   return { stepKey: WIZARD_STEP_KEYS.find((stepKey) => stepKey === sectionKey) ?? 'method', fieldKey: sectionKey };
 }
 
-function listFieldTexts<Field extends string>(
-  values: Record<NoInfer<Field>, string>,
-  labels: Record<Field, string>,
-  stepKey: FindingTarget['stepKey'],
-): AuthorText[] {
-  return getKeys(labels).map((field) => ({
-    label: labels[field],
-    text: values[field],
-    target: { stepKey, fieldKey: field },
-  }));
+function listFieldTexts({ document, sections }: DocumentContent): AuthorText[] {
+  const listTexts = (fieldKeys: readonly TextFieldKey[], stepKey: WizardStepKey) =>
+    fieldKeys.map((fieldKey) => ({
+      label: `“${TEXT_FIELD_LABELS[fieldKey]}”`,
+      text: document[fieldKey],
+      target: { stepKey, fieldKey },
+    }));
+  const isSwms = document.type === 'SWMS';
+  return [
+    ...listTexts(PROJECT_FIELD_KEYS, 'project'),
+    ...(isSwms && document.highRiskWork.includes('other') ? listTexts(['highRiskWorkOther'], 'project') : []),
+    ...(isSwms ? listTexts(SWMS_FIELD_KEYS, 'project') : []),
+    ...(sections.emergency.notApplicable ? [] : listTexts(EMERGENCY_FIELD_KEYS, 'emergency')),
+    { label: 'The PPE list', text: document.customPpe.join('\n'), target: { stepKey: 'tools', fieldKey: 'customPpe' } },
+  ];
+}
+
+function listAttachmentTitles({ attachments }: DocumentContent): AuthorText[] {
+  return attachments.flatMap(({ category, title }) => {
+    const stepKey = ATTACHMENT_STEP_KEYS[category];
+    return stepKey ? [{ label: `The file “${title}”`, text: title, target: { stepKey } }] : [];
+  });
 }
 
 /** Leaves out all that is marked not applicable. */
 export function listAuthorTexts(content: DocumentContent): AuthorText[] {
-  const { document, sections, hazards } = content;
-  const isApplicable = (sectionKey: SectionKey) => !sections[sectionKey].notApplicable;
+  const { sections, hazards } = content;
   const sectionTexts = getKeys(SECTION_LABELS)
-    .filter(isApplicable)
+    .filter((key) => !sections[key].notApplicable)
     .map((key) => ({ label: `“${SECTION_LABELS[key]}”`, text: sections[key].body, target: getSectionTarget(key) }));
   const stepTexts = getVisibleSteps(content).map(({ id, description }, index): AuthorText => ({
     label: `Step ${index + 1}`,
@@ -67,7 +69,14 @@ export function listAuthorTexts(content: DocumentContent): AuthorText[] {
   }));
   const hazardTexts = filterHazards(hazards, 'Applicable').map((hazard): AuthorText => ({
     label: `“${hazard.title}”`,
-    text: [hazard.title, hazard.harm, hazard.controls, hazard.furtherActions, hazard.actionOwner].join('\n'),
+    text: [
+      hazard.title,
+      hazard.harm,
+      ...hazard.atRisk,
+      hazard.controls,
+      hazard.furtherActions,
+      hazard.actionOwner,
+    ].join('\n'),
     target: { stepKey: 'risk', hazardId: hazard.id },
   }));
   const substanceTexts = getVisibleSubstances(content).map(
@@ -79,12 +88,11 @@ export function listAuthorTexts(content: DocumentContent): AuthorText[] {
   );
 
   return [
-    ...listFieldTexts(document, PROJECT_FIELD_LABELS, 'project'),
-    ...(document.type === 'SWMS' ? listFieldTexts(document, SWMS_FIELD_LABELS, 'project') : []),
-    ...(isApplicable('emergency') ? listFieldTexts(document, EMERGENCY_FIELD_LABELS, 'emergency') : []),
+    ...listFieldTexts(content),
     ...sectionTexts,
     ...stepTexts,
     ...hazardTexts,
     ...substanceTexts,
+    ...listAttachmentTitles(content),
   ];
 }

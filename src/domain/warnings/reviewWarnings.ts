@@ -12,6 +12,7 @@ import {
   findMissingEmergencyDetails,
   findMissingHighRiskWork,
   findMissingMonitoring,
+  findReversedDates,
   findSubstancesWithoutSds,
 } from './siteWarnings';
 import { findEmptySections, findPreviousJobNames, findVagueTexts } from './textWarnings';
@@ -23,6 +24,7 @@ const WARNING_RULES: ((content: DocumentContent, today: CalendarDate) => Finding
   findPpeOnlyHazards,
   findPreviousJobNames,
   findLapsingEvidence,
+  findReversedDates,
   findMissingHighRiskWork,
   findMissingMonitoring,
   findMissingSupervisor,

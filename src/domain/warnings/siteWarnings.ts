@@ -1,27 +1,28 @@
 import type { Finding } from '../approval';
 import { getKeys } from '../collections';
+import { EMERGENCY_CONTACT_FIELD_KEYS, MONITORING_FIELD_KEYS, TEXT_FIELD_LABELS } from '../documentFields';
 import { getVisibleSubstances, type DocumentContent } from '../documents';
+import { getProjectDateErrors } from '../projectDates';
 import { isBlank } from '../text';
 
-const EMERGENCY_DETAIL_LABELS = {
-  emergencyNumber: 'emergency number',
-  firstAider: 'first aider',
-  assemblyPoint: 'assembly point',
-  nearestHospital: 'nearest hospital',
-};
-
-const MONITORING_FIELDS = ['complianceOwner', 'complianceMethod', 'controlReviewOwner', 'controlReviewMethod'] as const;
+export function findReversedDates({ document }: DocumentContent): Finding[] {
+  const errors = getProjectDateErrors(document);
+  return getKeys(errors).flatMap((fieldKey): Finding[] => {
+    const message = errors[fieldKey];
+    return message ? [{ message, target: { stepKey: 'project', fieldKey } }] : [];
+  });
+}
 
 export function findMissingEmergencyDetails({ document, sections }: DocumentContent): Finding[] {
   if (sections.emergency.notApplicable) {
     return [{ message: 'The emergency details are marked not applicable.', target: { stepKey: 'emergency' } }];
   }
-  const blankFields = getKeys(EMERGENCY_DETAIL_LABELS).filter((field) => isBlank(document[field]));
+  const blankFields = EMERGENCY_CONTACT_FIELD_KEYS.filter((field) => isBlank(document[field]));
   if (blankFields.length === 0) return [];
   return [
     {
       message: 'Emergency details are missing.',
-      detail: `No ${blankFields.map((field) => EMERGENCY_DETAIL_LABELS[field]).join(', ')}.`,
+      detail: `No ${blankFields.map((field) => TEXT_FIELD_LABELS[field].toLowerCase()).join(', ')}.`,
       target: { stepKey: 'emergency', fieldKey: blankFields[0] },
     },
   ];
@@ -44,7 +45,7 @@ export function findMissingHighRiskWork({ document }: DocumentContent): Finding[
 }
 
 export function findMissingMonitoring({ document }: DocumentContent): Finding[] {
-  const fieldKey = MONITORING_FIELDS.find((field) => isBlank(document[field]));
+  const fieldKey = MONITORING_FIELD_KEYS.find((field) => isBlank(document[field]));
   if (document.type !== 'SWMS' || !fieldKey) return [];
   return [
     {

@@ -1,5 +1,6 @@
 import type { Finding } from '../approval';
 import { getKeys } from '../collections';
+import { listJobTerms } from '../documentFields';
 import type { DocumentContent } from '../documents';
 import { SECTION_LABELS } from '../sections';
 import { getSectionSummary } from '../stepSummaries';
@@ -31,8 +32,8 @@ function normalizeWords(text: string): string {
 
 /** A name that the new job shares with the previous one, such as the same client, is not a leftover. */
 export function findPreviousJobNames(content: DocumentContent): Finding[] {
-  const { previousJobTerms, projectName, siteAddress, client, principalContractor } = content.document;
-  const currentJob = normalizeWords([projectName, siteAddress, client, principalContractor].join(' '));
+  const { previousJobTerms } = content.document;
+  const currentJob = normalizeWords(listJobTerms(content.document).join(' '));
   // Running text names an address by its first part only.
   const previousNames = previousJobTerms
     .map((term) => term.replace(/[,\n].*/s, '').trim())

@@ -1,3 +1,4 @@
+import { getUnlistedCrew } from '@/domain/briefings';
 import { formatTimestamp } from '@/domain/dates';
 import type { Briefing } from '@/domain/signOff';
 
@@ -36,11 +37,8 @@ function renderSigningTable(input: PrintInput, rows: SigningRow[]): Html[] {
 }
 
 function renderBlankTables(input: PrintInput): Html[] {
-  const { crew, briefings } = input.content;
-  const unbriefedNames = crew
-    .filter(({ id }) => !briefings.some(({ workerId }) => workerId === id))
-    .map(({ name }) => name);
-  const names = [...unbriefedNames, ...Array.from({ length: BLANK_ROW_COUNT }, () => '')];
+  const unlistedNames = getUnlistedCrew(input.content).map(({ name }) => name);
+  const names = [...unlistedNames, ...Array.from({ length: BLANK_ROW_COUNT }, () => '')];
   const rows = names.map((attendeeName) => ({ attendeeName }));
   return splitIntoRows(rows, MAX_ROWS_PER_TABLE).map(
     (tableRows) => html`<div class="blank-table unbroken">${renderSigningTable(input, tableRows)}</div>`,

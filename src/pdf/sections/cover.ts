@@ -1,3 +1,4 @@
+import { EMERGENCY_SITE_FIELD_KEYS, listLabeledTexts } from '@/domain/documentFields';
 import { DOCUMENT_TYPE_LABELS, getSupervisor } from '@/domain/documents';
 import { filterHazards, type HazardEntry } from '@/domain/hazards';
 import { getInitialRating, getResidualRating } from '@/domain/risk';
@@ -65,12 +66,7 @@ function renderHighestRisks(hazards: HazardEntry[]): Html | null {
 }
 
 function renderEmergencyBox({ content: { document, sections } }: PrintInput): Html | null {
-  const details = [
-    ['First aider', document.firstAider],
-    ['Assembly point', document.assemblyPoint],
-    ['Nearest hospital', document.nearestHospital],
-  ] as const;
-  const lines = details
+  const lines = listLabeledTexts(document, EMERGENCY_SITE_FIELD_KEYS)
     .filter(([, text]) => !isBlank(text))
     .map(([label, text]) => html`<div class="detail"><span class="note">${label}</span>${renderText(text)}</div>`);
   const hasNumber = !isBlank(document.emergencyNumber);

@@ -1,8 +1,9 @@
 import { getKeys } from '@/domain/collections';
+import { formatContactLine } from '@/domain/company';
 import { formatTimestamp } from '@/domain/dates';
-import { DOCUMENT_STATUS_LABELS, type DocumentVersion } from '@/domain/documents';
+import { DOCUMENT_STATUS_LABELS, isIssued, type DocumentVersion } from '@/domain/documents';
 import { SIGN_OFF_ROLES, type SignOffRole } from '@/domain/signOff';
-import { isBlank, joinText, splitLines } from '@/domain/text';
+import { isBlank, joinText } from '@/domain/text';
 
 import { renderSignature, renderSubsection, renderText } from '../blocks';
 import { html, type Html } from '../html';
@@ -36,9 +37,7 @@ function renderSignOffTable(input: PrintInput): Html[] {
 function renderIssuer({ company }: PrintInput): Html | null {
   const details = joinText([
     company.name,
-    splitLines(company.address).join(', '),
-    company.phone,
-    company.email,
+    formatContactLine(company),
     !isBlank(company.regNo) && `Registration no. ${company.regNo}`,
   ]);
   return renderText(details && `Prepared by ${details}`, 'note caption');
@@ -49,7 +48,11 @@ function renderRevisionHistory(input: PrintInput): Html[] {
   const columns: Column<DocumentVersion>[] = [
     { heading: 'Version', width: 13, renderCell: ({ version }) => renderText(String(version), 'strong') },
     { heading: 'Status', width: 20, renderCell: ({ status }) => renderText(DOCUMENT_STATUS_LABELS[status]) },
-    { heading: 'Approved', width: 20, renderCell: ({ approvedOn }) => renderText(formatDate(input, approvedOn)) },
+    {
+      heading: 'Approved',
+      width: 20,
+      renderCell: ({ status, approvedOn }) => (isIssued(status) ? renderText(formatDate(input, approvedOn)) : null),
+    },
     {
       heading: 'What changed',
       width: 47,

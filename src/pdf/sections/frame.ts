@@ -1,6 +1,6 @@
+import { formatContactLine } from '@/domain/company';
 import { DOCUMENT_STATUS_LABELS, type DocumentStatus } from '@/domain/documents';
 import { PDF_DISCLAIMER } from '@/domain/disclaimer';
-import { joinText, splitLines } from '@/domain/text';
 
 import { renderBadge } from '../blocks';
 import { POINTS_PER_EM, type PageGeometry } from '../geometry';
@@ -16,7 +16,7 @@ const STATUS_WARNINGS: Record<DocumentStatus, string | null> = {
 
 /** The header has a fixed height and truncates long details. The cover prints them in full. */
 function renderHeader({ company, content: { document }, logoUri }: PrintInput): Html {
-  const contactLine = joinText([splitLines(company.address).join(', '), company.phone, company.email]);
+  const contactLine = formatContactLine(company);
   const warning = STATUS_WARNINGS[document.status];
   return html`
     <header>

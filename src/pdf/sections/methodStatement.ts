@@ -1,4 +1,5 @@
 import { getKeys } from '@/domain/collections';
+import { EMERGENCY_CONTACT_FIELD_KEYS, listLabeledTexts } from '@/domain/documentFields';
 import { getVisibleSteps, type DocumentContent } from '@/domain/documents';
 import { METHOD_SECTION_LABELS, type SectionKey } from '@/domain/sections';
 
@@ -29,12 +30,7 @@ function renderEmergencySection({ document, sections }: DocumentContent): Html[]
   ];
   // The cover has the same details, so they alone do not justify a section.
   if (procedure.length === 0) return [];
-  const details = renderFactRows([
-    ['Emergency number', document.emergencyNumber],
-    ['First aider', document.firstAider],
-    ['Assembly point', document.assemblyPoint],
-    ['Nearest hospital', document.nearestHospital],
-  ]);
+  const details = renderFactRows(listLabeledTexts(document, EMERGENCY_CONTACT_FIELD_KEYS));
   return details.length > 0 ? [html`<div class="panel emergency unbroken">${details}</div>`, ...procedure] : procedure;
 }
 

@@ -1,5 +1,6 @@
-import { getKeys, groupBy } from '@/domain/collections';
+import { getKeys } from '@/domain/collections';
 import type { DocumentContent } from '@/domain/documents';
+import { groupHazardsByCategory } from '@/domain/hazardList';
 import { filterHazards, HAZARD_CATEGORY_LABELS, type HazardEntry } from '@/domain/hazards';
 import { SECTION_LABELS } from '@/domain/sections';
 
@@ -18,12 +19,14 @@ function renderList(label: string, names: string[]): Html | null {
 }
 
 function renderHazardLists(hazards: HazardEntry[]): (Html | null)[] {
-  const hazardsByCategory = groupBy(hazards, (hazard) => hazard.category);
-  const categories = getKeys(HAZARD_CATEGORY_LABELS).map((category) => {
-    const categoryHazards = hazardsByCategory.get(category) ?? [];
-    const titles = filterHazards(categoryHazards, 'NA').map((hazard) => hazard.title);
+  // A hazard and its copy for another step share a title, which must not read as both assessed and ruled out.
+  const assessedTitles = new Set(filterHazards(hazards, 'Applicable').map((hazard) => hazard.title));
+  const categories = groupHazardsByCategory(hazards).map(({ category, hazards: categoryHazards }) => {
+    const titles = filterHazards(categoryHazards, 'NA')
+      .map((hazard) => hazard.title)
+      .filter((title) => !assessedTitles.has(title));
     // "Other" says nothing about its hazards, so they are always named.
-    const isWhole = category !== 'other' && titles.length > 0 && titles.length === categoryHazards.length;
+    const isWhole = category !== 'other' && titles.length === categoryHazards.length;
     return { label: HAZARD_CATEGORY_LABELS[category], titles, isWhole };
   });
   const wholeCategoryLabels = categories.filter(({ isWhole }) => isWhole).map(({ label }) => label);

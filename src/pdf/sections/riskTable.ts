@@ -18,7 +18,9 @@ function renderRating(likelihood: RiskScore | null, severity: RiskScore | null):
         <div class="note">L${likelihood} × S${severity}</div>`;
 }
 
-function renderControls({ controls, controlTypes, ppe }: HazardEntry): Html | null {
+function renderControls({ content }: PrintInput, { controls, controlTypes, ppe: usualPpe }: HazardEntry): Html | null {
+  // The author cannot edit a hazard's own PPE, so the document's checklist decides.
+  const ppe = usualPpe.filter((key) => content.document.ppe.includes(key));
   const typeLabels = getKeys(CONTROL_TYPE_LABELS)
     .filter((controlType) => controlTypes.includes(controlType))
     .map((controlType) => CONTROL_TYPE_LABELS[controlType]);
@@ -53,7 +55,7 @@ function getColumns(input: PrintInput): Column<NumberedHazard>[] {
       placeholder: 'Not rated',
       renderCell: (hazard) => renderRating(hazard.likelihood, hazard.severity),
     },
-    { heading: 'Controls', width: 40.4, renderCell: renderControls },
+    { heading: 'Controls', width: 40.4, renderCell: (hazard) => renderControls(input, hazard) },
     {
       heading: 'After controls',
       width: 9.2,

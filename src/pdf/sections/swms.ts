@@ -1,7 +1,7 @@
 import { getKeys } from '@/domain/collections';
+import { listLabeledTexts } from '@/domain/documentFields';
 import type { SafetyDocument } from '@/domain/documents';
-import { HIGH_RISK_WORK_LABELS } from '@/domain/swms';
-import { joinText } from '@/domain/text';
+import { getHighRiskWorkLabel, HIGH_RISK_WORK_LABELS } from '@/domain/swms';
 
 import { renderFactRows, renderSubsection, renderText, splitIntoRows } from '../blocks';
 import { html, type Html } from '../html';
@@ -22,14 +22,14 @@ function renderChecklist(items: { label: string; isChecked: boolean }[]): Html[]
 }
 
 /** Prints the whole list, as Safe Work Australia's template does, so that a reviewer sees what was ruled out. */
-function renderHighRiskWork({ highRiskWork, highRiskWorkOther }: SafetyDocument): Html[] {
+function renderHighRiskWork(document: SafetyDocument): Html[] {
+  const { highRiskWork } = document;
   if (highRiskWork.length === 0) return [];
   return renderChecklist(
-    getKeys(HIGH_RISK_WORK_LABELS).map((key) => {
-      const isChecked = highRiskWork.includes(key);
-      const detail = key === 'other' && isChecked && highRiskWorkOther;
-      return { label: joinText([HIGH_RISK_WORK_LABELS[key], detail], ': '), isChecked };
-    }),
+    getKeys(HIGH_RISK_WORK_LABELS).map((key) => ({
+      label: getHighRiskWorkLabel(key, document),
+      isChecked: highRiskWork.includes(key),
+    })),
   );
 }
 
@@ -37,16 +37,10 @@ export function renderSwms(input: PrintInput): Html[] {
   const { document } = input.content;
   if (document.type !== 'SWMS') return [];
   const arrangements = [
+    ...renderFactRows(listLabeledTexts(document, ['complianceOwner', 'complianceMethod'])),
+    ...renderFactRows(listLabeledTexts(document, ['controlReviewOwner', 'controlReviewMethod'])),
     ...renderFactRows([
-      ['Who ensures compliance', document.complianceOwner],
-      ['How compliance is ensured', document.complianceMethod],
-    ]),
-    ...renderFactRows([
-      ['Who reviews the controls', document.controlReviewOwner],
-      ['How the controls are reviewed', document.controlReviewMethod],
-    ]),
-    ...renderFactRows([
-      ['Workers consulted', document.workersConsulted],
+      ...listLabeledTexts(document, ['workersConsulted']),
       ['Given to the principal contractor', formatDate(input, document.givenToContractorOn)],
     ]),
   ];

@@ -158,3 +158,11 @@ test('reports evidence whose file was replaced', () => {
   );
   expect(changes.evidence.map(({ kind }) => kind)).toEqual(['added', 'removed']);
 });
+
+test('ignores the description of other high-risk work while Other is not ticked', () => {
+  const changes = compareContent(
+    { document: { type: 'SWMS' } },
+    { document: { type: 'SWMS', highRiskWorkOther: 'Rail corridor' } },
+  );
+  expect(changes.text).toEqual([]);
+});

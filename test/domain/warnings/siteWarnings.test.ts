@@ -2,6 +2,7 @@ import {
   findMissingEmergencyDetails,
   findMissingHighRiskWork,
   findMissingMonitoring,
+  findReversedDates,
   findSubstancesWithoutSds,
 } from '@/domain/warnings/siteWarnings';
 
@@ -52,4 +53,11 @@ test.each([
 ])('for a %s with controlReviewMethod="%s" gives %i warnings', (type, controlReviewMethod, expectedCount) => {
   const content = buildContent({ document: { ...MONITORING, type, controlReviewMethod } });
   expect(findMissingMonitoring(content)).toHaveLength(expectedCount);
+});
+
+test('links to an end date that precedes the start date', () => {
+  const content = buildContent({ document: { startDate: '2027-02-15', endDate: '2027-02-01' } });
+  expect(findReversedDates(content)).toEqual([
+    { message: 'The end date is before the start date.', target: { stepKey: 'project', fieldKey: 'endDate' } },
+  ]);
 });

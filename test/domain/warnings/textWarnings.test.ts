@@ -1,6 +1,6 @@
 import { findEmptySections, findPreviousJobNames, findVagueTexts } from '@/domain/warnings/textWarnings';
 
-import { buildContent, buildHazard, buildMethodStep } from '../../support/builders';
+import { buildAttachment, buildContent, buildHazard, buildMethodStep } from '../../support/builders';
 
 describe('vague wording', () => {
   test.each([
@@ -43,6 +43,16 @@ describe('after Duplicate', () => {
     ['Ask BT’s manager.', 'BT'],
   ])('finds the previous job in "%s"', (body, expectedName) => {
     expect(findMessages(body)).toEqual([`“Access and security” still names “${expectedName}” from the previous job.`]);
+  });
+
+  test.each([
+    ['a kept file', {}, { attachments: [buildAttachment({ category: 'COSHH', title: 'Café Royal assessment' })] }],
+    ['the people at risk', {}, { hazards: [buildHazard({ atRisk: ['Café Royal guests'] })] }],
+    ['a custom PPE item', { customPpe: ['Café Royal vest'] }, {}],
+    ['other high-risk work', { type: 'SWMS', highRiskWork: ['other'], highRiskWorkOther: 'Café Royal lift' }, {}],
+  ])('finds the previous job in %s', (_description, documentOverrides, overrides) => {
+    const document = { previousJobTerms: ['Café Royal'], ...documentOverrides };
+    expect(findPreviousJobNames(buildContent({ document, ...overrides }))).toHaveLength(1);
   });
 
   test('does not match part of a word', () => {

@@ -83,3 +83,17 @@ test('remembers the previous project, site and client', async () => {
     'Example Academy Trust',
   ]);
 });
+
+test('remembers the previous hospital and assembly point', async () => {
+  const { context, documentId } = await arrangeDocument('Draft');
+  await updateContentFields(context, documentId, { nearestHospital: 'Example General', assemblyPoint: 'East gate' });
+  expect((await readDuplicate(context, documentId)).document.previousJobTerms).toEqual(
+    expect.arrayContaining(['Example General', 'East gate']),
+  );
+});
+
+test('remembers the first client in a duplicate of a duplicate', async () => {
+  const { context, documentId } = await arrangeDocument('Draft');
+  const duplicateId = await duplicateDocument(context, documentId, NEW_JOB);
+  expect((await readDuplicate(context, duplicateId)).document.previousJobTerms).toContain('Example Academy Trust');
+});

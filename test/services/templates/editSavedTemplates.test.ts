@@ -1,9 +1,11 @@
 import { listSavedTemplates } from '@/database/savedTemplates';
 import { createDocument } from '@/services/documents/createDocument';
-import { updateHazard } from '@/services/documents/editHazards';
+import { addHazard, updateHazard } from '@/services/documents/editHazards';
+import { saveHazardToLibrary } from '@/services/hazards/editLibrary';
 import { deleteSavedTemplate, renameSavedTemplate, saveAsTemplate } from '@/services/templates/editSavedTemplates';
 
 import {
+  buildHazardText,
   buildJob,
   createApprovableDraft,
   createDraft,
@@ -49,4 +51,17 @@ test('deletes only the given template', async () => {
   const { context, firstId } = await arrangeTwoTemplates();
   await deleteSavedTemplate(context, firstId);
   expect(await listNames(context)).toEqual(['Second']);
+});
+
+test('offers no second prompt for a template hazard that was also saved to the library', async () => {
+  const context = await startTestServices();
+  const documentId = await createDraft(context);
+  const id = await addHazard(context, documentId, buildHazardText(), { saveToLibrary: false });
+  await saveHazardToLibrary(context, { documentId, id });
+  await saveAsTemplate(context, documentId, 'Roofs');
+  const [template] = await listSavedTemplates(context.database);
+
+  const { hazards } = await readContent(context, await createDocument(context, buildJob(), template.content));
+
+  expect(hazards.filter(({ title }) => title === 'Nesting gulls')).toHaveLength(1);
 });
