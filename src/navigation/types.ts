@@ -38,8 +38,8 @@ export type RootStackParamList = {
   WorkerDetail: { workerId: string };
   /** Without `workerId`, adds a worker. */
   WorkerForm: { workerId?: string } | undefined;
-  /** Without `evidenceId`, adds evidence. */
-  EvidenceForm: { workerId: string; evidenceId?: string };
+  /** Without `evidenceId`, adds evidence, and links it to the Draft `linkDocumentId` when that is given. */
+  EvidenceForm: { workerId: string; evidenceId?: string; linkDocumentId?: string };
 
   LibraryHazardDetail: { templateId: string };
   /** Edits the custom hazard `templateId`, or adds one, starting from `copySourceId` when it is given. */

@@ -51,12 +51,14 @@ export function AttendeePicker({ onClosed }: AttendeePickerProps) {
       <ScreenList
         data={workers.data?.filter((worker) => matchesSearchTerms(getWorkerSearchText(worker), terms))}
         keyExtractor={(worker) => worker.id}
-        ListHeaderComponent={<SearchField value={query} onChangeText={setQuery} placeholder="Search the register" />}
+        ListHeaderComponent={
+          <SearchField value={query} onChangeText={setQuery} placeholder="Search name, trade or employer" />
+        }
         ListHeaderComponentStyle={styles.search}
         ListEmptyComponent={
           <QueryView query={workers} padded={false}>
             {() => (
-              <EmptyState compact icon={Users} title="No workers found" message="Add them to the register first." />
+              <EmptyState compact icon={Users} title="No workers found" message="Tap Add worker to enter their name." />
             )}
           </QueryView>
         }
@@ -73,7 +75,13 @@ export function AttendeePicker({ onClosed }: AttendeePickerProps) {
       <AddWorkerSheet
         visible={isAddingWorker}
         onClose={() => setIsAddingWorker(false)}
-        onCreated={() => setQuery('')}
+        onCreated={(worker) => {
+          selectionRef.current = worker;
+        }}
+        // iOS dismisses one modal at a time, so the picker closes after the form.
+        onClosed={() => {
+          if (selectionRef.current) setIsVisible(false);
+        }}
       />
     </BottomSheet>
   );

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/common/Button';
 import { BottomSheet } from '@/components/overlay/BottomSheet';
 import { useOverlay } from '@/components/overlay/useOverlay';
+import type { Worker } from '@/domain/workforce';
 import { EMPTY_WORKER_VALUES, workerFormSchema } from '@/domain/workforceForms';
 import { useAction } from '@/hooks/useAction';
 import { useRunService } from '@/hooks/useRunService';
@@ -23,10 +24,11 @@ interface AddWorkerSheetProps {
   visible: boolean;
   /** Also called after `onCreated`. */
   onClose: () => void;
-  onCreated: (workerId: string) => void;
+  onCreated: (worker: Pick<Worker, 'id' | 'name'>) => void;
+  onClosed?: () => void;
 }
 
-export function AddWorkerSheet({ visible, onClose, onCreated }: AddWorkerSheetProps) {
+export function AddWorkerSheet({ visible, onClose, onCreated, onClosed }: AddWorkerSheetProps) {
   const runService = useRunService();
   const { confirm } = useOverlay();
   const form = useForm({ resolver: zodResolver(workerFormSchema), defaultValues: EMPTY_WORKER_VALUES });
@@ -34,7 +36,7 @@ export function AddWorkerSheet({ visible, onClose, onCreated }: AddWorkerSheetPr
 
   const save = useAction('Could not save the worker', () =>
     form.handleSubmit(async (values) => {
-      onCreated(await runService(createWorker, values));
+      onCreated({ id: await runService(createWorker, values), name: values.name });
       onClose();
     })(),
   );
@@ -48,7 +50,10 @@ export function AddWorkerSheet({ visible, onClose, onCreated }: AddWorkerSheetPr
       visible={visible}
       title="Add worker"
       onClose={close.run}
-      onClosed={() => form.reset()}
+      onClosed={() => {
+        form.reset();
+        onClosed?.();
+      }}
       footer={<Button label="Save worker" fill loading={save.isRunning} disabled={!visible} onPress={save.run} />}
     >
       <WorkerFields form={form} />

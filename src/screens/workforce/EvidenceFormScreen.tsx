@@ -28,15 +28,20 @@ import { useRunService } from '@/hooks/useRunService';
 import { useInterruptedForm } from '@/hooks/workforce/useInterruptedForm';
 import { useEditedEvidence } from '@/hooks/workforce/workerQueries';
 import type { RootNavigation, ScreenProps } from '@/navigation/types';
-import { createEvidence, deleteEvidence, updateEvidence } from '@/services/workforce/editEvidence';
+import {
+  createEvidence,
+  createLinkedEvidence,
+  deleteEvidence,
+  updateEvidence,
+} from '@/services/workforce/editEvidence';
 
 export function EvidenceFormScreen({ route }: ScreenProps<'EvidenceForm'>) {
-  const { workerId, evidenceId } = route.params;
+  const { workerId, evidenceId, linkDocumentId } = route.params;
   const query = useEditedEvidence(workerId, evidenceId);
   const title = evidenceId ? 'Edit evidence' : 'Add evidence';
   return (
     <QueryScreen title={title} query={query}>
-      {(data) => <EvidenceForm title={title} {...data} />}
+      {(data) => <EvidenceForm title={title} linkDocumentId={linkDocumentId} {...data} />}
     </QueryScreen>
   );
 }
@@ -46,9 +51,10 @@ interface EvidenceFormProps {
   worker: Worker;
   /** Null for new evidence. */
   item: EvidenceItem | null;
+  linkDocumentId?: string;
 }
 
-function EvidenceForm({ title, worker, item }: EvidenceFormProps) {
+function EvidenceForm({ title, worker, item, linkDocumentId }: EvidenceFormProps) {
   const navigation = useNavigation<RootNavigation>();
   const { haptics } = useDeviceServices();
   const { confirm, showToast } = useOverlay();
@@ -73,7 +79,9 @@ function EvidenceForm({ title, worker, item }: EvidenceFormProps) {
   }
 
   async function saveEvidence(values: EvidenceValues): Promise<void> {
-    await (item ? runService(updateEvidence, item.id, values) : runService(createEvidence, worker.id, values));
+    if (item) await runService(updateEvidence, item.id, values);
+    else if (linkDocumentId) await runService(createLinkedEvidence, linkDocumentId, worker.id, values);
+    else await runService(createEvidence, worker.id, values);
     closeForm('Evidence saved');
   }
 

@@ -4,14 +4,31 @@ import type { EvidenceValues } from '@/domain/workforceForms';
 
 import type { ServiceContext } from '../context';
 import { getStoredPaths, releaseFiles } from '../files/fileCleanup';
-import { writeRecords } from '../transactions';
+import { editContent, writeRecords } from '../transactions';
+
+function buildEvidenceRow(context: ServiceContext, workerId: string, { file, ...fields }: EvidenceValues) {
+  return { ...fields, ...file, id: context.generateId(), workerId };
+}
 
 /** `values.file` comes from `importFile`. Returns the new item's ID. */
 export async function createEvidence(context: ServiceContext, workerId: string, values: EvidenceValues) {
-  const { file, ...fields } = values;
-  const row = { ...fields, ...file, id: context.generateId(), workerId };
+  const row = buildEvidenceRow(context, workerId, values);
   await writeRecords(context, (transaction) => insertRows(transaction, 'evidenceItems', [row]));
   return row.id;
+}
+
+/** Like `createEvidence`, and links the item to the Draft `documentId`, whose crew must include `workerId`. */
+export function createLinkedEvidence(
+  context: ServiceContext,
+  documentId: string,
+  workerId: string,
+  values: EvidenceValues,
+): Promise<void> {
+  const row = buildEvidenceRow(context, workerId, values);
+  return editContent(context, documentId, async (transaction) => {
+    await insertRows(transaction, 'evidenceItems', [row]);
+    await insertRows(transaction, 'documentEvidence', [{ documentId, workerId, evidenceId: row.id }]);
+  });
 }
 
 /** A replaced file is deleted unless the snapshot of an issued version refers to it. */

@@ -37,6 +37,17 @@ test('adds a worker who is not in the crew', async () => {
   expect(await readBriefings()).toMatchObject([{ attendeeName: 'Lee Marsh', acknowledged: true }]);
 });
 
+test('chooses a worker who is added from the attendee picker', async () => {
+  const { readBriefings } = await openRecord();
+  await press('Add attendee');
+  await press('Add worker');
+  await typeText('Name', 'Ana Baptista');
+  await press('Save worker');
+  await press('Save');
+  await screen.findByText('Not acknowledged');
+  expect(await readBriefings()).toMatchObject([{ attendeeName: 'Ana Baptista' }]);
+});
+
 test('is read-only during review', async () => {
   await openRecord('InReview');
   await screen.findByText(/locked during review/);

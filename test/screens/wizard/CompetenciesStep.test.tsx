@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { addCrewMember } from '@/services/documents/editCrew';
 
-import { press } from '../../support/renderApp';
+import { press, typeText } from '../../support/renderApp';
 import { insertEvidence, insertWorker } from '../../support/services';
 import { expectStoredContent, openDraftStep } from '../../support/wizard';
+import { chooseFiles } from '../../support/workforceFlows';
 
 const WARNING = 'This record has expired. The PDF will flag it.';
 
@@ -52,12 +53,17 @@ describe('Competencies step', () => {
     await expectStoredContent(draft, { evidence: [{ title: 'First aid' }, { title: 'Roofing diploma' }] });
   });
 
-  it('opens the evidence form for a crew member', async () => {
-    await openDraftStep('Competencies', arrangeEvidence);
+  it('links evidence that is added from the step', async () => {
+    const draft = await openDraftStep('Competencies', arrangeEvidence);
 
     await press('Add evidence for Dana Okafor');
+    await chooseFiles(draft.context, 'Add a photo or file');
+    await screen.findByText('PDF · 2 KB');
+    await typeText('Title', 'Forklift licence');
+    await press('Save evidence');
 
-    expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
+    await screen.findByText('Evidence saved');
+    await expectStoredContent(draft, { evidence: [{ title: 'Forklift licence' }] });
   });
 
   it('leads to the Workforce step when there is no crew', async () => {

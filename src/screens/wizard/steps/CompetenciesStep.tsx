@@ -52,7 +52,9 @@ export function CompetenciesStep({ details, editor, targetFieldKey, goToTarget }
                 icon={Plus}
                 variant="outlined"
                 accessibilityLabel={`Add evidence for ${name}`}
-                onPress={() => navigation.navigate('EvidenceForm', { workerId: id })}
+                onPress={() =>
+                  navigation.navigate('EvidenceForm', { workerId: id, linkDocumentId: details.document.id })
+                }
               />
             </View>
           )}
@@ -79,9 +81,7 @@ function LinkSummary({ details, editor, evidence }: LinkSummaryProps) {
   );
 
   if (evidence.length === 0) {
-    return (
-      <AppText color="textSecondary">Add each worker’s cards, licences and certificates to link them here.</AppText>
-    );
+    return <AppText color="textSecondary">Tap + to add a worker’s card, licence or certificate.</AppText>;
   }
   return (
     <View style={styles.summary}>

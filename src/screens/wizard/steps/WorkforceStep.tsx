@@ -28,7 +28,7 @@ export function WorkforceStep({ details, editor }: StepProps) {
       <AddWorkerSheet
         visible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        onCreated={(workerId) => editor.startEdit(addCrewMember, details.document.id, workerId)}
+        onCreated={(worker) => editor.startEdit(addCrewMember, details.document.id, worker.id)}
       />
     </>
   );
