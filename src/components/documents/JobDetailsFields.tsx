@@ -1,19 +1,11 @@
 import { useController, type UseFormReturn } from 'react-hook-form';
 
 import { DateField } from '@/components/common/DateField';
-import { Field } from '@/components/common/Field';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { FormTextField } from '@/components/form/FormTextField';
-import { getKeys } from '@/domain/collections';
-import { DOCUMENT_TYPE_LABELS } from '@/domain/documents';
 import type { JobDetails } from '@/domain/drafts';
 import { useCompany } from '@/hooks/useCompany';
 
-const TYPE_OPTIONS = getKeys(DOCUMENT_TYPE_LABELS).map((type) => ({
-  value: type,
-  label: type,
-  accessibilityLabel: `${type}, ${DOCUMENT_TYPE_LABELS[type]}`,
-}));
+import { DocumentTypeField } from './DocumentTypeField';
 
 export function JobDetailsFields({ form: { control, setFocus } }: { form: UseFormReturn<JobDetails> }) {
   const { dateFormat } = useCompany();
@@ -21,14 +13,7 @@ export function JobDetailsFields({ form: { control, setFocus } }: { form: UseFor
   const { field: startDate, fieldState: startDateState } = useController({ control, name: 'startDate' });
   return (
     <>
-      <Field label="Type" hint={DOCUMENT_TYPE_LABELS[type.value]}>
-        <SegmentedControl
-          accessibilityLabel="Type"
-          options={TYPE_OPTIONS}
-          value={type.value}
-          onChange={type.onChange}
-        />
-      </Field>
+      <DocumentTypeField value={type.value} onChange={type.onChange} />
       <FormTextField
         control={control}
         name="title"

@@ -1,20 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { ActionBar } from '@/components/common/ActionBar';
 import { Button } from '@/components/common/Button';
-import { ChipGroup } from '@/components/common/Chip';
-import { Field } from '@/components/common/Field';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryScreen } from '@/components/common/QueryScreen';
 import { Screen } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionLabel';
+import { FormChipGroup } from '@/components/form/FormChipGroup';
 import { FormTextField } from '@/components/form/FormTextField';
 import { HazardFormFields } from '@/components/hazards/HazardFormFields';
 import { useOverlay } from '@/components/overlay/useOverlay';
-import { getKeys } from '@/domain/collections';
 import { EMPTY_HAZARD_TEXT } from '@/domain/defaults';
 import { hazardFormSchema } from '@/domain/hazardForm';
 import { CONTROL_TYPE_LABELS, getHazardText, type HazardText } from '@/domain/hazards';
@@ -27,12 +25,6 @@ import type { RootNavigation, ScreenProps } from '@/navigation/types';
 import { saveCustomHazard } from '@/services/hazards/editLibrary';
 
 import { MissingHazardScreen } from './MissingHazardScreen';
-
-const CONTROL_TYPE_OPTIONS = getKeys(CONTROL_TYPE_LABELS).map((value) => ({
-  value,
-  label: CONTROL_TYPE_LABELS[value],
-}));
-const PPE_OPTIONS = getKeys(PPE_LABELS).map((value) => ({ value, label: PPE_LABELS[value] }));
 
 export function LibraryHazardFormScreen({ route }: ScreenProps<'LibraryHazardForm'>) {
   const { templateId, copySourceId } = route.params ?? {};
@@ -85,22 +77,19 @@ function LibraryHazardForm({ templateId, initialText }: LibraryHazardFormProps) 
       <FormScrollView bottomInset={false}>
         <HazardFormFields form={form} autoFocus={initialText.title === ''} />
         <SectionLabel>Optional</SectionLabel>
-        <Field label="Control types">
-          <Controller
-            control={form.control}
-            name="controlTypes"
-            render={({ field }) => (
-              <ChipGroup options={CONTROL_TYPE_OPTIONS} values={field.value} onChange={field.onChange} />
-            )}
-          />
-        </Field>
-        <Field label="PPE" hint="Ticked in a document when this hazard applies.">
-          <Controller
-            control={form.control}
-            name="ppe"
-            render={({ field }) => <ChipGroup options={PPE_OPTIONS} values={field.value} onChange={field.onChange} />}
-          />
-        </Field>
+        <FormChipGroup
+          control={form.control}
+          name="controlTypes"
+          label="Control types"
+          optionLabels={CONTROL_TYPE_LABELS}
+        />
+        <FormChipGroup
+          control={form.control}
+          name="ppe"
+          label="PPE"
+          hint="Ticked in a document when this hazard applies."
+          optionLabels={PPE_LABELS}
+        />
         <FormTextField
           control={form.control}
           name="synonyms"

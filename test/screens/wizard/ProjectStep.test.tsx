@@ -46,7 +46,7 @@ describe('Project step', () => {
   it('saves high-risk work once the type is SWMS', async () => {
     const draft = await openDraftStep('Project');
 
-    await press('SWMS', 'radio');
+    await press(/^SWMS/, 'radio');
     await press(/^High-risk construction work/);
     await press('Diving work', 'checkbox');
 

@@ -2,11 +2,9 @@ import FileText from 'lucide-react-native/icons/file-text';
 
 import { AutosaveDateField } from '@/components/autosave/AutosaveDateField';
 import { DateField } from '@/components/common/DateField';
-import { Field } from '@/components/common/Field';
 import { IconTile } from '@/components/common/IconTile';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { getKeys } from '@/domain/collections';
-import { DOCUMENT_TYPE_LABELS, type SafetyDocument } from '@/domain/documents';
+import { DocumentTypeField } from '@/components/documents/DocumentTypeField';
+import type { SafetyDocument } from '@/domain/documents';
 import { getProjectDateErrors } from '@/domain/projectDates';
 import type { DocumentEditor } from '@/hooks/documents/useDocumentEditor';
 import { useAutosave } from '@/hooks/useAutosave';
@@ -16,10 +14,8 @@ import { CollapsibleCard } from '../form/CollapsibleCard';
 import { DocumentTextFields } from '../form/DocumentTextFields';
 import { FieldAnchor } from '../form/StepForm';
 
-export const JOB_FIELD_KEYS = ['title', 'projectName', 'client', 'siteAddress'] as const;
+export const JOB_FIELD_KEYS = ['title', 'projectName', 'siteAddress', 'client'] as const;
 export const OPTIONAL_JOB_FIELD_KEYS = ['principalContractor', 'scope'] as const;
-
-const TYPE_OPTIONS = getKeys(DOCUMENT_TYPE_LABELS).map((type) => ({ value: type, label: type }));
 
 interface ProjectFieldsProps {
   document: SafetyDocument;
@@ -33,14 +29,7 @@ export function ProjectFields({ document, editor }: ProjectFieldsProps) {
   const dateErrors = getProjectDateErrors(document);
   return (
     <>
-      <Field label="Document type" hint={DOCUMENT_TYPE_LABELS[type.value]}>
-        <SegmentedControl
-          accessibilityLabel="Document type"
-          options={TYPE_OPTIONS}
-          value={type.value}
-          onChange={(value) => value !== type.value && type.commitValue(value)}
-        />
-      </Field>
+      <DocumentTypeField value={type.value} onChange={type.commitValue} />
       <DocumentTextFields document={document} editor={editor} fieldKeys={JOB_FIELD_KEYS} />
       <FieldAnchor fieldKey="startDate">
         <DateField

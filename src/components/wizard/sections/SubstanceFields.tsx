@@ -1,20 +1,17 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import { Controller, useController, type UseFormReturn } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 
 import { Button } from '@/components/common/Button';
-import { ChipGroup } from '@/components/common/Chip';
 import { Field } from '@/components/common/Field';
 import { SelectField } from '@/components/common/SelectField';
+import { FormChipGroup } from '@/components/form/FormChipGroup';
 import { FormTextField } from '@/components/form/FormTextField';
-import { getKeys } from '@/domain/collections';
 import type { DocumentDetails } from '@/domain/documents';
 import type { SubstanceValues } from '@/domain/substanceForm';
 import { EXPOSURE_ROUTE_LABELS, GHS_CLASS_LABELS } from '@/domain/substances';
 import { useAddAttachments } from '@/hooks/attachments/useAddAttachments';
 import { useAction } from '@/hooks/useAction';
 
-const GHS_OPTIONS = getKeys(GHS_CLASS_LABELS).map((value) => ({ value, label: GHS_CLASS_LABELS[value] }));
-const ROUTE_OPTIONS = getKeys(EXPOSURE_ROUTE_LABELS).map((value) => ({ value, label: EXPOSURE_ROUTE_LABELS[value] }));
 const NO_DATA_SHEET_OPTION = { value: '', label: 'None' };
 
 interface SubstanceFieldsProps {
@@ -40,20 +37,19 @@ export function SubstanceFields({ form, details }: SubstanceFieldsProps) {
         placeholder="e.g. Priming the deck, about 5 litres a day"
         returnKeyType="done"
       />
-      <Field label="Hazard classes" hint="From the label, or section 2 of the Safety Data Sheet.">
-        <Controller
-          control={control}
-          name="ghsClasses"
-          render={({ field }) => <ChipGroup options={GHS_OPTIONS} values={field.value} onChange={field.onChange} />}
-        />
-      </Field>
-      <Field label="Exposure routes">
-        <Controller
-          control={control}
-          name="exposureRoutes"
-          render={({ field }) => <ChipGroup options={ROUTE_OPTIONS} values={field.value} onChange={field.onChange} />}
-        />
-      </Field>
+      <FormChipGroup
+        control={control}
+        name="ghsClasses"
+        label="Hazard classes"
+        hint="From the label, or section 2 of the Safety Data Sheet."
+        optionLabels={GHS_CLASS_LABELS}
+      />
+      <FormChipGroup
+        control={control}
+        name="exposureRoutes"
+        label="Exposure routes"
+        optionLabels={EXPOSURE_ROUTE_LABELS}
+      />
       <FormTextField
         control={control}
         name="controls"
