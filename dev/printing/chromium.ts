@@ -26,9 +26,9 @@ export function findChromium(): string {
   );
 }
 
-/** Playwright's default arguments turn off background networking and component updates. */
+/** Playwright's defaults turn off background networking. Without a GPU, its emulation is slower than CPU rendering. */
 export async function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium() });
+  return chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu'] });
 }
 
 /** Prints as Android's WebView does. The first call starts a browser, which runs until `closePrintBrowser`. */
