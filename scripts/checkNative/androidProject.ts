@@ -4,7 +4,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { AndroidConfig } from 'expo/config-plugins';
 
 const PERMISSION_PREFIX = 'android.permission.';
-const RELEASE_PERMISSIONS = ['RECORD_AUDIO', 'VIBRATE'];
+const RELEASE_PERMISSIONS = ['RECORD_AUDIO'];
 const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 
 const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
