@@ -1,5 +1,7 @@
 // `npm run licences` generates licences.json, which stores each distinct text once.
 import licenceData from './licences.json';
+import { NATIVE_LIBRARIES } from './nativeLibraries';
+import STANDARD_LICENCE_TEXTS from './standardLicenceTexts.json';
 
 export interface OpenSourcePackage {
   name: string;
@@ -11,8 +13,19 @@ export interface OpenSourcePackage {
   text: string;
 }
 
-/** Inter and every npm package that ships in the app, sorted by name. */
-export const OPEN_SOURCE_PACKAGES: OpenSourcePackage[] = licenceData.packages.map(({ textIndex, ...fields }) => ({
+const NPM_PACKAGES = licenceData.packages.map(({ textIndex, ...fields }) => ({
   ...fields,
   text: licenceData.texts[textIndex] ?? '',
 }));
+
+const NATIVE_PACKAGES = NATIVE_LIBRARIES.map(({ name, licence, copyrightHolder }) => ({
+  name,
+  licence,
+  copyright: copyrightHolder && `Copyright (c) ${copyrightHolder}`,
+  text: STANDARD_LICENCE_TEXTS[licence],
+}));
+
+/** Inter, the npm packages and the native libraries that ship in the app, sorted by name. */
+export const OPEN_SOURCE_PACKAGES: OpenSourcePackage[] = [...NPM_PACKAGES, ...NATIVE_PACKAGES].sort((first, second) =>
+  first.name.localeCompare(second.name, 'en'),
+);
