@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal, Text } from 'react-native';
 
 import { BottomSheet } from '@/components/overlay/BottomSheet';
@@ -52,4 +52,24 @@ test('holds a queued dialog until it has closed', async () => {
   expect(screen.queryByText(MESSAGE.title)).toBeNull();
   await advanceTime();
   expect(screen.getByText(MESSAGE.title)).toBeOnTheScreen();
+});
+
+function dragHeader(distance) {
+  const header = screen.getByRole('heading', { name: 'Add worker' });
+  fireEvent(header, 'responderGrant', { nativeEvent: { pageY: 400 } });
+  fireEvent(header, 'responderRelease', { nativeEvent: { pageY: 400 + distance } });
+}
+
+test('asks to close after a drag down on its header', () => {
+  const onClose = jest.fn();
+  renderWithOverlay(<Sheet visible onClose={onClose} />);
+  dragHeader(120);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([20, -120])('stays open after a drag of %i pt', (distance) => {
+  const onClose = jest.fn();
+  renderWithOverlay(<Sheet visible onClose={onClose} />);
+  dragHeader(distance);
+  expect(onClose).not.toHaveBeenCalled();
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Modal } from 'react-native';
+import { AccessibilityInfo, Modal, TextInput } from 'react-native';
 
 import { useOverlay } from '@/components/overlay/useOverlay';
 
@@ -78,6 +78,15 @@ test('does not re-render a consumer for a toast or a dialog', async () => {
 });
 
 describe('promptText', () => {
+  test('focuses its field once the dialog has opened', async () => {
+    const overlay = renderWithOverlay();
+    await trackRequest(() => overlay.promptText(PROMPT));
+    const { focus } = screen.UNSAFE_getByType(TextInput).instance;
+    focus.mockClear();
+    await advanceTime();
+    expect(focus).toHaveBeenCalledTimes(1);
+  });
+
   test('resolves the trimmed text', async () => {
     const overlay = renderWithOverlay();
     const onSettled = await trackRequest(() => overlay.promptText(PROMPT));

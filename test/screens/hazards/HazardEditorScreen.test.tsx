@@ -58,12 +58,12 @@ describe('scores', () => {
     await expectStoredHazard(draft, { severity: 1 });
   });
 
-  test('the back swipe is off while the sliders are shown', async () => {
+  test('the back swipe starts only at the edge, away from the sliders', async () => {
     await openEditor();
 
     let nativeScreen = screen.getByLabelText('Severity before controls');
-    while (nativeScreen.props.gestureEnabled === undefined) nativeScreen = nativeScreen.parent;
-    expect(nativeScreen.props.gestureEnabled).toBe(false);
+    while (nativeScreen.props.fullScreenSwipeEnabled === undefined) nativeScreen = nativeScreen.parent;
+    expect(nativeScreen.props.fullScreenSwipeEnabled).toBe('false');
   });
 
   test('a residual rating above the initial rating shows a warning', async () => {
