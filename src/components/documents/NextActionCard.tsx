@@ -45,9 +45,7 @@ export function NextActionCard({ details }: { details: DocumentDetails }) {
     <ActionCard
       icon={ClipboardCheck}
       title="Review & approve"
-      message={
-        status === 'Draft' ? 'See what is left to do, then sign it off.' : 'Approve it, or return it for changes.'
-      }
+      message={status === 'Draft' ? 'See what is left, then sign off.' : 'Approve it, or return it for changes.'}
       onPress={() => navigation.navigate('Wizard', { documentId, target: { stepKey: 'review' } })}
     />
   );

@@ -1,7 +1,10 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
+import { Card, ListCard } from '@/components/common/Card';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
 import { RiskBadge } from '@/components/common/RiskBadge';
 import type { HazardEntry } from '@/domain/hazards';
 import { RISK_BANDS, type RiskBand } from '@/domain/risk';
@@ -33,12 +36,17 @@ export function RiskSummaryCard({ hazards, onPress }: RiskSummaryCardProps) {
   if (initial.highestRating === null && residual.highestRating === null) {
     const message = hazardCount === 0 ? 'Mark the hazards that apply to this job.' : 'No risk ratings have been set.';
     return (
-      <Card accessibilityLabel={`${title}. ${message}`} onPress={onPress}>
-        <AppText variant="heading">{title}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {message}
-        </AppText>
-      </Card>
+      <ListCard>
+        <ListRow
+          title={title}
+          titleVariant="heading"
+          subtitle={message}
+          accessibilityLabel={`${title}. ${message}`}
+          leading={<IconTile icon={TriangleAlert} tone="neutral" size={44} />}
+          chevron
+          onPress={onPress}
+        />
+      </ListCard>
     );
   }
 

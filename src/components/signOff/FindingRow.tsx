@@ -6,8 +6,8 @@ import { ListRow } from '@/components/common/ListRow';
 import type { Finding, FindingTarget } from '@/domain/approval';
 
 export const FINDING_APPEARANCES = {
-  blocker: { icon: OctagonAlert, color: 'danger', tone: 'error' },
-  warning: { icon: TriangleAlert, color: 'warning', tone: 'warning' },
+  blocker: { noun: 'problem', icon: OctagonAlert, color: 'danger', tone: 'error' },
+  warning: { noun: 'warning', icon: TriangleAlert, color: 'warning', tone: 'warning' },
 } as const;
 export type FindingKind = keyof typeof FINDING_APPEARANCES;
 

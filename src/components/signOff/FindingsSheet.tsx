@@ -7,7 +7,7 @@ import { BottomSheet } from '@/components/overlay/BottomSheet';
 import type { Finding, FindingTarget } from '@/domain/approval';
 import { formatCount } from '@/domain/text';
 
-import { FindingRow, type FindingKind } from './FindingRow';
+import { FINDING_APPEARANCES, FindingRow, type FindingKind } from './FindingRow';
 
 export interface FindingsSheetContent {
   title: string;
@@ -42,7 +42,7 @@ export function FindingsSheet({ message, kind, findings, onSelect, ...sheetProps
       <AppText color="textSecondary">{message}</AppText>
       {findings.length > 0 && (
         <>
-          <SectionLabel>{formatCount(findings.length, kind)}</SectionLabel>
+          <SectionLabel>{formatCount(findings.length, FINDING_APPEARANCES[kind].noun)}</SectionLabel>
           <ListCard>
             {findings.map((finding, index) => (
               <FindingRow key={index} finding={finding} kind={kind} onSelect={closeWithTarget} />

@@ -19,11 +19,11 @@ import { FINDING_APPEARANCES, FindingRow, type FindingKind } from './FindingRow'
 const GROUP_TEXTS = {
   blocker: {
     subtitle: 'Fix before approval',
-    emptyTitle: 'No blockers',
+    emptyTitle: 'Ready to approve',
     emptySubtitle: 'The required fields are filled in',
   },
   warning: {
-    subtitle: 'Worth checking first',
+    subtitle: 'Will not stop approval',
     emptyTitle: 'No warnings',
     emptySubtitle: 'It still needs your own review',
   },
@@ -39,7 +39,7 @@ interface FindingGroupProps {
 function FindingGroup({ kind, findings, onSelect }: FindingGroupProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const { subtitle, emptyTitle, emptySubtitle } = GROUP_TEXTS[kind];
-  const { icon, tone } = FINDING_APPEARANCES[kind];
+  const { noun, icon, tone } = FINDING_APPEARANCES[kind];
 
   if (findings.length === 0) {
     return (
@@ -56,7 +56,7 @@ function FindingGroup({ kind, findings, onSelect }: FindingGroupProps) {
   return (
     <ListCard>
       <ListRow
-        title={formatCount(findings.length, kind)}
+        title={formatCount(findings.length, noun)}
         titleVariant="heading"
         subtitle={subtitle}
         leading={<IconTile icon={icon} tone={tone} />}

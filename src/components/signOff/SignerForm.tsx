@@ -6,6 +6,7 @@ import { AutosaveTextField } from '@/components/autosave/AutosaveTextField';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
+import { FieldRow } from '@/components/common/FieldRow';
 import type { DocumentDetails } from '@/domain/documents';
 import { SIGN_OFF_ROLES, type SignOffRole } from '@/domain/signOff';
 import { isBlank } from '@/domain/text';
@@ -54,18 +55,28 @@ export function SignerForm({ details, editor, role, targetFieldKey }: SignerForm
           {role === 'author' ? 'Optional' : 'Name needed to approve'}
         </AppText>
       </View>
-      <AutosaveTextField
-        ref={nameRef}
-        binding={editor.bindSignOffField(document, nameField)}
-        label="Name"
-        aria-label={`${label} name`}
-        placeholder={`e.g. ${example.name}`}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => roleRef.current?.focus()}
-      />
+      <FieldRow>
+        <AutosaveTextField
+          ref={nameRef}
+          binding={editor.bindSignOffField(document, nameField)}
+          label="Name"
+          aria-label={`${label} name`}
+          placeholder={`e.g. ${example.name}`}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => roleRef.current?.focus()}
+        />
+        <AutosaveTextField
+          ref={roleRef}
+          binding={editor.bindSignOffField(document, roleField)}
+          label="Role"
+          aria-label={`${label} role`}
+          placeholder={`e.g. ${example.jobRole}`}
+          returnKeyType="done"
+        />
+      </FieldRow>
       {!isNamed && suggestions.length > 0 && (
         <View style={styles.suggestions}>
           {suggestions.map(({ name, jobRole }) => (
@@ -80,14 +91,6 @@ export function SignerForm({ details, editor, role, targetFieldKey }: SignerForm
           ))}
         </View>
       )}
-      <AutosaveTextField
-        ref={roleRef}
-        binding={editor.bindSignOffField(document, roleField)}
-        label="Role"
-        aria-label={`${label} role`}
-        placeholder={`e.g. ${example.jobRole}`}
-        returnKeyType="done"
-      />
       {isNamed && (
         <>
           <AutosaveDateField

@@ -88,6 +88,7 @@ export function TemplateList({ onSelect }: { onSelect: (template: CatalogueEntry
           contentContainerStyle={styles.list}
           ListEmptyComponent={
             <EmptyState
+              compact
               icon={SearchX}
               title="No matching templates"
               message="Try another word, or close this and start from a blank page."

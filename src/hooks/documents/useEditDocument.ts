@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useOverlay } from '@/components/overlay/useOverlay';
-import { getLaterVersion, isIssued, type DocumentDetails, type DocumentVersion } from '@/domain/documents';
+import {
+  getLaterVersion,
+  getWorkerName,
+  isIssued,
+  type DocumentDetails,
+  type DocumentVersion,
+} from '@/domain/documents';
+import { formatBulletList } from '@/domain/text';
 import type { EvidenceItem } from '@/domain/workforce';
 import type { RootNavigation } from '@/navigation/types';
 import { returnToDraft } from '@/services/documents/changeStatus';
@@ -13,14 +20,12 @@ import { useOpenNewDraft } from './useOpenNewDraft';
 
 function describeRevision({ document }: DocumentDetails): string {
   const consequence = document.status === 'Approved' ? 'becomes Superseded' : 'stays Superseded';
-  return `An issued version cannot be changed. A revision copies it as a new Draft, which needs its own approval.\n\n${document.ref} ${consequence}.`;
+  return `An approved version cannot be changed. A revision copies it as a new Draft, which needs its own approval.\n\n${document.ref} ${consequence}.`;
 }
 
-function describeMissingEvidence({ crew }: DocumentDetails, missingEvidence: EvidenceItem[]): string {
-  const lines = missingEvidence.map(
-    ({ title, workerId }) => `• ${title} (${crew.find(({ id }) => id === workerId)?.name})`,
-  );
-  return ['The revision leaves out these records, which have been deleted from Workforce:', ...lines].join('\n');
+function describeMissingEvidence(details: DocumentDetails, missingEvidence: EvidenceItem[]): string {
+  const list = formatBulletList(missingEvidence.map((item) => `${item.title} (${getWorkerName(item, details)})`));
+  return `The revision leaves out these records, which have been deleted from Workforce:\n${list}`;
 }
 
 /**

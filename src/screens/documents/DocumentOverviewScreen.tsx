@@ -18,6 +18,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { QueryView } from '@/components/common/QueryView';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { StatusBadge } from '@/components/common/StatusBadge';
+import { BrandingPrompt } from '@/components/documents/BrandingPrompt';
 import { NextActionCard } from '@/components/documents/NextActionCard';
 import { QuickActions } from '@/components/documents/QuickActions';
 import { RiskSummaryCard } from '@/components/documents/RiskSummaryCard';
@@ -39,9 +40,9 @@ const MIN_FOOTER_ICONS_WIDTH = 375;
 
 export function DocumentOverviewScreen({ navigation, route }: ScreenProps<'DocumentOverview'>) {
   const { documentId } = route.params;
-  const query = useDocumentContent(documentId);
   const isFocused = useIsFocused();
   // The overview stays mounted below the wizard, where it must not re-render for every saved edit.
+  const query = useDocumentContent(documentId, { isPaused: !isFocused });
   const [content, setContent] = useState(query.data);
   if (isFocused && content !== query.data) setContent(query.data);
 
@@ -123,11 +124,14 @@ const DocumentOverview = memo(function DocumentOverview({ content }: { content: 
       <StatusNotice details={content} />
       <QuickActions actions={quickActions} />
       <NextActionCard details={content} />
+      <BrandingPrompt />
       <RiskSummaryCard hazards={content.hazards} onPress={() => openStep('risk')} />
-      <SignOffTimeline document={document} />
+      {document.status !== 'Draft' && <SignOffTimeline document={document} />}
       <VersionLinks details={content} />
       <SectionLabel>Steps</SectionLabel>
       <StepList content={content} onSelectStep={openStep} />
+      {/* A Draft has passed no stage yet, so its steps come first. */}
+      {document.status === 'Draft' && <SignOffTimeline document={document} />}
     </GradientScreen>
   );
 });

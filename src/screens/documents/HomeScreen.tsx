@@ -73,6 +73,7 @@ export function HomeScreen() {
     if (hasDocuments) {
       return (
         <EmptyState
+          compact
           icon={SearchX}
           {...getNoResultsText(filter)}
           action={{ label: 'Show all documents', variant: 'secondary', onPress: () => setFilter(NO_FILTER) }}
@@ -134,7 +135,7 @@ export function HomeScreen() {
         if (documentsQuery.hasNextPage && !documentsQuery.isFetching) void documentsQuery.fetchNextPage();
       }}
       emptyState={renderEmptyState()}
-      floatingButton={hasDocuments && !error && <FloatingButton label="New document" onPress={openNewDocument} />}
+      floatingButton={documents.length > 0 && <FloatingButton label="New document" onPress={openNewDocument} />}
     />
   );
 }

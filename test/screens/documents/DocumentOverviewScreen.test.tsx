@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listVersions } from '@/database/documents';
 import { listSavedTemplates } from '@/database/savedTemplates';
+import { updateCompany } from '@/services/settings/editCompany';
 import { deleteDocument } from '@/services/documents/deleteDocument';
 import { updateContentFields } from '@/services/documents/editFields';
 import { updateHazard } from '@/services/documents/editHazards';
@@ -31,6 +32,21 @@ async function selectMenuOption(name) {
 async function listStatuses(context) {
   return (await listVersions(context.database, 1)).map(({ status }) => status);
 }
+
+describe('the branding prompt', () => {
+  test('opens the company settings', async () => {
+    await openOverviewWithStatus('Draft');
+    await press(/^Add your company/);
+    expect(await screen.findByLabelText('Company name')).toBeOnTheScreen();
+  });
+
+  test('is absent when the company has a name', async () => {
+    const { context } = await arrangeDocument('Draft');
+    await updateCompany(context, { name: 'Acme Contracting Ltd' });
+    await openOverview(context);
+    expect(screen.queryByText('Add your company')).toBeNull();
+  });
+});
 
 describe('the summary', () => {
   test('describes the ratings before and after controls', async () => {

@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { AutosaveDateField } from '@/components/autosave/AutosaveDateField';
 import { DateField } from '@/components/common/DateField';
 import { IconTile } from '@/components/common/IconTile';
+import { SectionLabel } from '@/components/common/SectionLabel';
 import { DocumentTypeField } from '@/components/documents/DocumentTypeField';
 import type { SafetyDocument } from '@/domain/documents';
 import { getProjectDateErrors } from '@/domain/projectDates';
@@ -29,6 +30,7 @@ export function ProjectFields({ document, editor }: ProjectFieldsProps) {
   const dateErrors = getProjectDateErrors(document);
   return (
     <>
+      <SectionLabel>{`The job · ${document.ref}`}</SectionLabel>
       <DocumentTypeField value={type.value} onChange={type.commitValue} />
       <DocumentTextFields document={document} editor={editor} fieldKeys={JOB_FIELD_KEYS} />
       <FieldAnchor fieldKey="startDate">

@@ -4,6 +4,7 @@ import { ListCard } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/DetailRow';
 import { FormScrollView } from '@/components/common/FormScrollView';
 import { SectionLabel } from '@/components/common/SectionLabel';
+import { BrandingPrompt } from '@/components/documents/BrandingPrompt';
 import { ReviewChecks } from '@/components/signOff/ReviewChecks';
 import { SignerForm } from '@/components/signOff/SignerForm';
 import { SignerSummary } from '@/components/signOff/SignerSummary';
@@ -50,6 +51,7 @@ export function ReviewStep({ details, editor, targetFieldKey, goToTarget }: Step
     <FormScrollView key={status} bottomInset={false}>
       {status !== 'Draft' && <Banner {...STATUS_BANNERS[status]} />}
       {!isIssued(status) && <ReviewChecks documentId={id} onSelect={goToTarget} />}
+      <BrandingPrompt />
       {version > 1 && <RevisionNote details={details} editor={editor} />}
       <SectionLabel>Sign-off</SectionLabel>
       {getKeys(SIGN_OFF_ROLES).map((role) =>
