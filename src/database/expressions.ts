@@ -12,11 +12,3 @@ export function matchSearchText(query: string): Expression<SqlBool> {
 export function selectValues(values: readonly string[]): Expression<string> {
   return sql<string>`(SELECT value FROM json_each(${values}))`;
 }
-
-/** The `sortIndex` that places a new row last among the rows of `documentId`. */
-export function selectNextSortIndex(
-  table: 'hazardEntries' | 'methodSteps' | 'substances',
-  documentId: string,
-): Expression<number> {
-  return sql<number>`(SELECT coalesce(max(sortIndex) + 1, 0) FROM ${sql.table(table)} WHERE documentId = ${documentId})`;
-}

@@ -53,10 +53,6 @@ export function getManifestPages(manifest: Manifest): ManifestEntry[] {
   return manifest.tables.flatMap((table) => table.pages);
 }
 
-export function sumSizeBytes(entries: readonly { sizeBytes: number }[]): number {
-  return entries.reduce((totalBytes, entry) => totalBytes + entry.sizeBytes, 0);
-}
-
 export const RECORD_COUNT_LABELS = {
   documentCount: 'Documents',
   workerCount: 'Workers',

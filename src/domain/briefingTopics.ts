@@ -1,5 +1,5 @@
 import { EMERGENCY_SITE_FIELD_KEYS, listLabeledTexts } from './documentFields';
-import { getVisibleSteps, getVisibleSubstances, type DocumentContent } from './documents';
+import { getVisibleSteps, getVisibleSubstances, isHazardLinked, type DocumentContent } from './documents';
 import { filterHazards } from './hazards';
 import { PPE_LABELS, type PpeKey } from './ppe';
 import { getInitialRating } from './risk';
@@ -35,12 +35,12 @@ function getJobCards({ document }: DocumentContent): BriefingCard[] {
 }
 
 function getStepCards(content: DocumentContent): BriefingCard[] {
-  const { sections, hazards, hazardLinks } = content;
+  const { sections, hazards } = content;
   if (sections.methodology.notApplicable) return [];
   const applicable = filterHazards(hazards, 'Applicable');
   const stepCards = getVisibleSteps(content).map((step, index) => {
     const hazardTitles = applicable
-      .filter((hazard) => hazardLinks.some((link) => link.methodStepId === step.id && link.hazardId === hazard.id))
+      .filter((hazard) => isHazardLinked(content, hazard.id, step.id))
       .map((hazard) => hazard.title);
     const note = hazardTitles.length > 0 ? `Watch for: ${hazardTitles.join(', ')}` : undefined;
     return { label: `Step ${index + 1}`, heading: step.description, note };

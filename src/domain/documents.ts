@@ -7,6 +7,7 @@ import type { MethodStep, SectionEntry, SectionKey } from './sections';
 import type { Briefing, Signature, SignOffFields } from './signOff';
 import type { Substance } from './substances';
 import type { HighRiskWorkKey } from './swms';
+import { isBlank } from './text';
 import type { WizardStepKey } from './wizardSteps';
 import type { CrewMember, EvidenceItem } from './workforce';
 
@@ -142,10 +143,23 @@ export function getPreviousVersion({ document, versions }: DocumentDetails): Doc
 
 /** The method steps that a reader sees: none that is blank, and none while their section is not applicable. */
 export function getVisibleSteps({ sections, methodSteps }: DocumentDetails): MethodStep[] {
-  return sections.methodology.notApplicable ? [] : methodSteps.filter(({ description }) => description.trim() !== '');
+  return sections.methodology.notApplicable ? [] : methodSteps.filter(({ description }) => !isBlank(description));
 }
 
 /** The substances that a reader sees: none while their section is not applicable. */
 export function getVisibleSubstances({ sections, substances }: DocumentDetails): Substance[] {
   return sections.substances.notApplicable ? [] : substances;
+}
+
+export function getWorkerName({ workerId }: EvidenceItem, { crew }: Pick<DocumentDetails, 'crew'>): string | undefined {
+  return crew.find(({ id }) => id === workerId)?.name;
+}
+
+/** Returns the linked evidence with each worker's items together, in crew order. */
+export function orderEvidenceByWorker({ crew, evidence }: Pick<DocumentDetails, 'crew' | 'evidence'>): EvidenceItem[] {
+  return crew.flatMap((member) => evidence.filter(({ workerId }) => workerId === member.id));
+}
+
+export function isHazardLinked({ hazardLinks }: DocumentDetails, hazardId: string, methodStepId: string): boolean {
+  return hazardLinks.some((link) => link.hazardId === hazardId && link.methodStepId === methodStepId);
 }

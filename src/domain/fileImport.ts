@@ -44,7 +44,7 @@ export function calculateScaledWidth(size: { width: number; height: number }, ma
 
 /** Returns `fileName` without an accepted extension, or an empty string when the picker gave no name. */
 export function getFileTitle(fileName: string | null): string {
-  return (fileName ?? '').replace(/\.(jpe?g|png|hei[cf]|pdf|zip)$/i, '').trim();
+  return (fileName ?? '').replace(/\.(jpe?g|png|hei[cf]|pdf|zip)\s*$/i, '').trim();
 }
 
 /** Appends " (2)", " (3)" and so on until `title` differs from each of `existingTitles`. */

@@ -56,3 +56,7 @@ export function formatFileSize(sizeBytes: number): string {
   if (megabytes < 1000) return `${Number(megabytes.toFixed(1))} MB`;
   return `${Number((megabytes / 1024).toFixed(1))} GB`;
 }
+
+export function sumSizeBytes(files: readonly { sizeBytes: number }[]): number {
+  return files.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
+}

@@ -1,4 +1,4 @@
-import { getVisibleSteps, getVisibleSubstances, type DocumentContent } from './documents';
+import { getVisibleSteps, getVisibleSubstances, isHazardLinked, type DocumentContent } from './documents';
 import { filterHazards, getHazardText } from './hazards';
 import type { SubstanceText } from './substances';
 import type { TemplateContent } from './templates';
@@ -10,13 +10,12 @@ function getSubstanceText({ product, usage, ghsClasses, exposureRoutes, controls
 
 /** Keeps how the job is done. Leaves out scores, people, files, site details and all that is marked not applicable. */
 export function buildTemplateContent(content: DocumentContent): TemplateContent {
-  const { document, sections, hazardLinks } = content;
+  const { document, sections } = content;
   const steps = getVisibleSteps(content);
   const writtenSections = Object.values(sections).filter(({ body, notApplicable }) => !notApplicable && !isBlank(body));
 
   function getStepIndexes(hazardId: string): number[] {
-    const stepIds = hazardLinks.filter((link) => link.hazardId === hazardId).map((link) => link.methodStepId);
-    return steps.flatMap((step, index) => (stepIds.includes(step.id) ? [index] : []));
+    return steps.flatMap((step, index) => (isHazardLinked(content, hazardId, step.id) ? [index] : []));
   }
 
   return {

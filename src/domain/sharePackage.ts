@@ -1,9 +1,10 @@
 import { getKeys } from './collections';
 import type { CalendarDate } from './dates';
-import type { DocumentDetails } from './documents';
+import { getWorkerName, orderEvidenceByWorker, type DocumentDetails } from './documents';
 import {
   ATTACHMENT_CATEGORY_LABELS,
   formatFileSize,
+  sumSizeBytes,
   type AttachmentCategory,
   type SharePreset,
   type StoredFile,
@@ -90,17 +91,8 @@ export function groupAttachments({ attachments }: PackageSource) {
   })).filter((group) => group.attachments.length > 0);
 }
 
-/** Returns the linked evidence with each worker's items together, in crew order. */
-export function orderEvidenceByWorker({ crew, evidence }: PackageSource): EvidenceItem[] {
-  return crew.flatMap((member) => evidence.filter(({ workerId }) => workerId === member.id));
-}
-
 function getSelectedEvidence({ evidenceIds }: PackageSelection, source: PackageSource): EvidenceItem[] {
   return orderEvidenceByWorker(source).filter(({ id }) => evidenceIds.includes(id));
-}
-
-export function getWorkerName({ workerId }: EvidenceItem, { crew }: PackageSource): string | undefined {
-  return crew.find(({ id }) => id === workerId)?.name;
 }
 
 /** Returns the selected evidence and attachments in package order, titled for the recipient. */
@@ -114,10 +106,6 @@ export function getSelectedFiles(selection: PackageSelection, source: PackageSou
     .flatMap((group) => group.attachments)
     .map((item) => ({ ...item, title: joinText([FILE_NAME_PREFIXES[item.category], item.title], ' - ') }));
   return [...evidence, ...attachments];
-}
-
-export function sumSizeBytes(files: readonly { sizeBytes: number }[]): number {
-  return files.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
 }
 
 /** Returns null when none of the linked `evidence` has expired. */
@@ -135,11 +123,6 @@ export function getPackageExpiryWarning(
   const expiredCount = filterExpiredEvidence(getSelectedEvidence(selection, source), today).length;
   if (expiredCount > 0) return `This package includes ${formatCount(expiredCount, 'expired record')}.`;
   return selection.includePdf ? getPdfExpiryWarning(source.evidence, today) : null;
-}
-
-/** Returns one bulleted line for each of `descriptions`, for a dialog. */
-export function formatFileList(descriptions: readonly string[]): string {
-  return descriptions.map((description) => `• ${description}`).join('\n');
 }
 
 /** Returns, for example, "11 pages · 240 KB". */

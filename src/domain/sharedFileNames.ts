@@ -1,3 +1,4 @@
+import { getFileTitle } from './fileImport';
 import { sanitizeFileName } from './fileNames';
 import { FILE_EXTENSIONS, type StoredMime } from './files';
 import { normalizeSearchText } from './text';
@@ -6,8 +7,6 @@ interface TitledFile {
   title: string;
   mime: StoredMime;
 }
-
-const TYPED_EXTENSION = /\.(pdf|jpe?g|png|heic|zip)\s*$/i;
 
 /** The round trip through upper case folds letters with two lower-case forms, such as the Greek sigma. */
 function getComparisonKey(baseName: string): string {
@@ -19,7 +18,7 @@ export function assignFileNames<File extends TitledFile>(files: readonly File[])
   const usedKeys = new Set<string>();
   return files.map((file) => {
     const extension = FILE_EXTENSIONS[file.mime];
-    const safeName = sanitizeFileName(file.title.replace(TYPED_EXTENSION, ''), extension);
+    const safeName = sanitizeFileName(getFileTitle(file.title), extension);
     const baseName = safeName.slice(0, -`.${extension}`.length);
     let uniqueName = baseName;
     for (let copyNumber = 2; usedKeys.has(getComparisonKey(uniqueName)); copyNumber++) {

@@ -40,3 +40,8 @@ export function joinText(parts: readonly (string | null | undefined | false)[], 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns one bulleted line for each of `items`, for a dialog or a banner. */
+export function formatBulletList(items: readonly string[]): string {
+  return items.map((item) => `• ${item}`).join('\n');
+}

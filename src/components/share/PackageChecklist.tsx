@@ -14,15 +14,9 @@ import { ScreenList } from '@/components/common/ScreenList';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { StatusBadge } from '@/components/common/StatusBadge';
 import { toggleItem } from '@/domain/collections';
-import type { DocumentDetails } from '@/domain/documents';
-import { ATTACHMENT_CATEGORY_LABELS, formatFileSize } from '@/domain/files';
-import {
-  getWorkerName,
-  groupAttachments,
-  orderEvidenceByWorker,
-  sumSizeBytes,
-  type PackageSelection,
-} from '@/domain/sharePackage';
+import { getWorkerName, orderEvidenceByWorker, type DocumentDetails } from '@/domain/documents';
+import { ATTACHMENT_CATEGORY_LABELS, formatFileSize, sumSizeBytes } from '@/domain/files';
+import { groupAttachments, type PackageSelection } from '@/domain/sharePackage';
 import { formatCount, joinText } from '@/domain/text';
 import { getExpiryStatus } from '@/domain/workforce';
 import { useToday } from '@/hooks/useToday';

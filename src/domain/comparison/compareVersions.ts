@@ -1,5 +1,5 @@
 import { formatOptionalDate, type DateFormat } from '../dates';
-import { getVisibleSteps, getVisibleSubstances, type DocumentContent } from '../documents';
+import { getVisibleSteps, getVisibleSubstances, getWorkerName, type DocumentContent } from '../documents';
 import { ATTACHMENT_CATEGORY_LABELS } from '../files';
 import { CONTROL_TYPE_LABELS, filterHazards, HAZARD_CATEGORY_LABELS } from '../hazards';
 import { PPE_LABELS } from '../ppe';
@@ -118,7 +118,7 @@ function listEvidenceItems({ crew, evidence }: DocumentContent, dateFormat: Date
   return evidence.map((item) => ({
     id: `${item.id}/${item.filePath}`,
     title: item.title,
-    summary: crew.find(({ id }) => id === item.workerId)?.name,
+    summary: getWorkerName(item, { crew }),
     fields: {
       Title: item.title,
       Type: EVIDENCE_KIND_LABELS[item.kind],

@@ -5,12 +5,12 @@ import { createElement } from 'react';
 import { ExportSummary } from '@/components/backup/ExportSummary';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { exportBackup, saveBackup, type ExportedBackup } from '@/services/backup/exportBackup';
-import { discardDirectory } from '@/services/backup/workDirectories';
+import { discardDirectory } from '@/services/files/temporaryDirectories';
 
 import { useAction, type Action } from '../useAction';
+import { useCancellableProgress } from '../useCancellableProgress';
 import { useDeviceServices } from '../useDeviceServices';
 import { useRunService } from '../useRunService';
-import { useCancellableProgress } from './useCancellableProgress';
 
 const DESTINATION_OPTIONS = [
   { value: 'save', label: 'Save to files', description: 'Choose a cloud drive or a memory card.', icon: Download },

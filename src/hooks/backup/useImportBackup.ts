@@ -5,12 +5,12 @@ import type { RecordSummary } from '@/domain/backup';
 import { formatCount } from '@/domain/text';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { stageBackup, type StagedBackup } from '@/services/backup/stageBackup';
-import { discardDirectory } from '@/services/backup/workDirectories';
+import { discardDirectory } from '@/services/files/temporaryDirectories';
 
 import { useAction } from '../useAction';
+import { useCancellableProgress } from '../useCancellableProgress';
 import { useDeviceServices } from '../useDeviceServices';
 import { useRunService } from '../useRunService';
-import { useCancellableProgress } from './useCancellableProgress';
 
 function describeReplacement({ documentCount, workerCount }: RecordSummary): string {
   const records = `${formatCount(documentCount, 'document')}, ${formatCount(workerCount, 'worker')}`;

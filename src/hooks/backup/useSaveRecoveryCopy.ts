@@ -1,6 +1,6 @@
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { createRecoveryCopy } from '@/services/backup/createRecoveryCopy';
-import { discardDirectory } from '@/services/backup/workDirectories';
+import { discardDirectory } from '@/services/files/temporaryDirectories';
 
 import { useAction, type Action } from '../useAction';
 import { useDeviceServices } from '../useDeviceServices';

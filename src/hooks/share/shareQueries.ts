@@ -3,7 +3,7 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { listSharePresets } from '@/database/sharePresets';
 import type { DocumentDetails } from '@/domain/documents';
-import { rejectOnAbort, startStage, type ProgressOptions } from '@/services/pdf/progress';
+import { rejectOnAbort, startStage, type ProgressOptions } from '@/services/progress';
 import { exportDocumentPdf } from '@/services/share/exportDocumentPdf';
 
 import { useCompany } from '../useCompany';

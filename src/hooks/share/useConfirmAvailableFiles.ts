@@ -1,6 +1,6 @@
 import { useOverlay } from '@/components/overlay/useOverlay';
-import { formatFileList, type SharedFile } from '@/domain/sharePackage';
-import { formatCount } from '@/domain/text';
+import type { SharedFile } from '@/domain/sharePackage';
+import { formatBulletList, formatCount } from '@/domain/text';
 import { findMissingFiles } from '@/services/share/shareStoredFiles';
 
 import { useDeviceServices } from '../useDeviceServices';
@@ -19,7 +19,7 @@ export function useConfirmAvailableFiles() {
     if (missingFiles.length === 0) return availableFiles;
 
     const title = `${formatCount(missingFiles.length, 'file is', 'files are')} missing`;
-    const fileList = formatFileList(missingFiles.map((file) => file.title));
+    const fileList = formatBulletList(missingFiles.map((file) => file.title));
     const message = `No longer on this phone:\n${fileList}\n\nTo include a missing file, add it again or restore a backup.`;
     if (availableFiles.length === 0 && !includePdf) {
       await showMessage({ title, message });

@@ -1,7 +1,8 @@
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { getUserMessage } from '@/domain/errors';
-import type { ProgressOptions } from '@/services/pdf/progress';
+import { throwIfAborted, type ProgressOptions } from '@/services/progress';
 
+import { useCancellableProgress } from '../useCancellableProgress';
 import { useSaveQueue } from '../useSaveQueue';
 
 interface ExportTitles {
@@ -14,24 +15,26 @@ interface ExportTitles {
  * retry. It resolves with null when the user cancels, and always after the last dialog has closed.
  */
 export function useRunExport() {
-  const { confirm, runWithProgress } = useOverlay();
+  const { confirm } = useOverlay();
+  const runCancellable = useCancellableProgress();
   const saveQueue = useSaveQueue();
 
   return async function runExport<Result>(
     titles: ExportTitles,
     task: (options: ProgressOptions) => Promise<Result>,
   ): Promise<Result | null> {
-    const progressOptions = { title: titles.progressTitle, cancellable: true };
-    const { signal, outcome } = await runWithProgress(progressOptions, async ({ reportProgress, signal }) => {
-      const result = saveQueue.flush().then(() => task({ signal, onProgress: reportProgress }));
-      const [outcome] = await Promise.allSettled([result]);
-      return { signal, outcome };
-    });
-    if (signal.aborted) return null;
-    if (outcome.status === 'fulfilled') return outcome.value;
-
-    const message = getUserMessage(outcome.reason);
-    const shouldRetry = await confirm({ title: titles.errorTitle, message, confirmLabel: 'Try again' });
-    return shouldRetry ? runExport(titles, task) : null;
+    try {
+      return await runCancellable(titles.progressTitle, async (options) => {
+        await saveQueue.flush();
+        const result = await task(options);
+        // A cancellation during the last stage must not open the viewer or the share sheet.
+        throwIfAborted(options.signal);
+        return result;
+      });
+    } catch (error) {
+      const message = getUserMessage(error);
+      const shouldRetry = await confirm({ title: titles.errorTitle, message, confirmLabel: 'Try again' });
+      return shouldRetry ? runExport(titles, task) : null;
+    }
   };
 }

@@ -1,9 +1,9 @@
 import { useOverlay } from '@/components/overlay/useOverlay';
 import type { DocumentDetails } from '@/domain/documents';
-import { formatFileList, getSelectedFiles, type PackageFormat, type PackageSelection } from '@/domain/sharePackage';
-import { formatCount } from '@/domain/text';
+import { getSelectedFiles, type PackageFormat, type PackageSelection } from '@/domain/sharePackage';
+import { formatBulletList, formatCount } from '@/domain/text';
 import { SKIP_REASON_LABELS } from '@/services/pdf/mergePdfFiles';
-import type { ProgressOptions } from '@/services/pdf/progress';
+import type { ProgressOptions } from '@/services/progress';
 import { buildSharePackage, type SharePackage } from '@/services/share/buildSharePackage';
 
 import { useAction, type Action } from '../useAction';
@@ -29,7 +29,7 @@ export function useSharePackage(
     const descriptions = unappendedFiles.map(({ title, reason }) => `${title}. ${SKIP_REASON_LABELS[reason]}.`);
     return confirm({
       title: `${formatCount(unappendedFiles.length, 'file')} will be sent separately`,
-      message: `Not added to the PDF:\n${formatFileList(descriptions)}`,
+      message: `Not added to the PDF:\n${formatBulletList(descriptions)}`,
       confirmLabel: 'Share all',
     });
   }

@@ -1,4 +1,4 @@
-import type { DocumentDetails } from '@/domain/documents';
+import { isHazardLinked, type DocumentDetails } from '@/domain/documents';
 import { filterHazards, type HazardEntry } from '@/domain/hazards';
 import type { MethodStep } from '@/domain/sections';
 
@@ -11,8 +11,7 @@ export function useApplicableHazards(documentId: string) {
 }
 
 /** Returns the titles of the Applicable hazards that are linked to `step`. */
-export function useLinkedHazardTitles({ hazardLinks }: DocumentDetails, step: MethodStep): string[] {
+export function useLinkedHazardTitles(details: DocumentDetails, step: MethodStep): string[] {
   const { data: hazards = [] } = useApplicableHazards(step.documentId);
-  const linkedIds = new Set(hazardLinks.filter((link) => link.methodStepId === step.id).map((link) => link.hazardId));
-  return hazards.filter((hazard) => linkedIds.has(hazard.id)).map((hazard) => hazard.title);
+  return hazards.filter((hazard) => isHazardLinked(details, hazard.id, step.id)).map((hazard) => hazard.title);
 }

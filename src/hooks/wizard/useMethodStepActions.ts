@@ -9,8 +9,8 @@ import {
   deleteMethodStep,
   moveMethodStep,
   restoreMethodStep,
+  splitMethodStep,
 } from '@/services/documents/editMethodSteps';
-import { splitMethodStep } from '@/services/documents/splitMethodStep';
 
 import { getDetailsQuery } from '../documents/documentQueries';
 import type { DocumentEditor } from '../documents/useDocumentEditor';

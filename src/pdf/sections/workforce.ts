@@ -1,4 +1,4 @@
-import { groupBy } from '@/domain/collections';
+import { getWorkerName, orderEvidenceByWorker } from '@/domain/documents';
 import { joinText } from '@/domain/text';
 import { EVIDENCE_KIND_LABELS, getExpiryStatus, type CrewMember, type EvidenceItem } from '@/domain/workforce';
 
@@ -6,8 +6,6 @@ import { joinBlocks, renderBadge, renderSubsection, renderText } from '../blocks
 import { html, type Html } from '../html';
 import { formatDate, type PrintInput } from '../printInput';
 import { renderTable, type Column } from '../table';
-
-type EvidenceRow = EvidenceItem & { holderName: string };
 
 function renderCrew({ content: { crew, document } }: PrintInput): Html[] {
   const columns: Column<CrewMember>[] = [
@@ -35,12 +33,13 @@ function renderExpiryStatus({ today }: PrintInput, { expiresOn }: EvidenceItem):
 }
 
 function renderEvidence(input: PrintInput): Html[] {
-  const evidenceByWorkerId = groupBy(input.content.evidence, (item) => item.workerId);
-  const rows = input.content.crew.flatMap(({ id, name }) =>
-    (evidenceByWorkerId.get(id) ?? []).map((item) => ({ ...item, holderName: name })),
-  );
-  const columns: Column<EvidenceRow>[] = [
-    { heading: 'Held by', width: 20, renderCell: ({ holderName }) => renderText(holderName, 'strong') },
+  const rows = orderEvidenceByWorker(input.content);
+  const columns: Column<EvidenceItem>[] = [
+    {
+      heading: 'Held by',
+      width: 20,
+      renderCell: (item) => renderText(getWorkerName(item, input.content) ?? '', 'strong'),
+    },
     {
       heading: 'Evidence',
       width: 37,

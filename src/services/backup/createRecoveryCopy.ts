@@ -1,12 +1,13 @@
 import { connectDatabase } from '@/database/openDatabase';
-import { BACKUP_MIME, sumSizeBytes } from '@/domain/backup';
-import { AppError } from '@/domain/errors';
+import { BACKUP_MIME } from '@/domain/backup';
+import { sumSizeBytes } from '@/domain/files';
 import type { DeviceServices } from '@/platform/DeviceServices';
 import type { LocalFile } from '@/platform/media';
-import type { FileStorage } from '@/platform/storage';
 
 import { getToday } from '../context';
-import { assertFreeSpace, discardDirectory, fillTemporaryDirectory } from './workDirectories';
+import { createCompleteArchive, listFiles } from '../files/archives';
+import { discardDirectory, fillTemporaryDirectory } from '../files/temporaryDirectories';
+import { assertFreeSpace } from './assertFreeSpace';
 import { writeBackupDirectory } from './writeBackupDirectory';
 
 interface RecoveryCopy {
@@ -15,22 +16,6 @@ interface RecoveryCopy {
   file: LocalFile;
   /** True when the database was readable, so the copy also holds a backup that the app can import. */
   isImportable: boolean;
-}
-
-interface ListedFile {
-  /** Relative to the listed directory. */
-  path: string;
-  sizeBytes: number;
-}
-
-async function listFiles(fileStorage: FileStorage, directory: string, pathPrefix = ''): Promise<ListedFile[]> {
-  let files: ListedFile[] = [];
-  for (const { name, isDirectory, sizeBytes } of await fileStorage.listDirectory(directory)) {
-    if (isDirectory)
-      files = files.concat(await listFiles(fileStorage, `${directory}/${name}`, `${pathPrefix}${name}/`));
-    else files.push({ path: `${pathPrefix}${name}`, sizeBytes });
-  }
-  return files;
 }
 
 /** Writes a backup at the stored schema version, and adds every other file of the data directory to it. */
@@ -50,21 +35,8 @@ async function stageImportableCopy(services: DeviceServices, stagingDirectory: s
 }
 
 async function archiveDirectory(services: DeviceServices, sourceDirectory: string, archivePath: string): Promise<void> {
-  const { fileStorage, zipArchiver } = services;
-  const files = await listFiles(fileStorage, sourceDirectory);
-  await assertFreeSpace(fileStorage, sumSizeBytes(files));
-  await zipArchiver.createArchive(sourceDirectory, archivePath);
-
-  const entrySizes = new Map(
-    (await zipArchiver.listEntries(archivePath)).map((entry) => [entry.path, entry.sizeBytes]),
-  );
-  const incompleteFile = files.find(({ path, sizeBytes }) => entrySizes.get(path) !== sizeBytes);
-  if (incompleteFile) {
-    throw new AppError(
-      `path=${incompleteFile.path} is incomplete in archivePath=${archivePath}`,
-      'The copy was incomplete, so it was discarded. Your data is untouched. Try again.',
-    );
-  }
+  await assertFreeSpace(services.fileStorage, sumSizeBytes(await listFiles(services.fileStorage, sourceDirectory)));
+  await createCompleteArchive(services, sourceDirectory, archivePath);
 }
 
 /** Archives the whole data directory when startup has failed. No other connection to the database may be open. */

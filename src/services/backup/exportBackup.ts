@@ -5,10 +5,9 @@ import { AppError } from '@/domain/errors';
 import type { LocalFile } from '@/platform/media';
 
 import { getToday, type ServiceContext } from '../context';
-import { startStage, type ProgressOptions } from '../pdf/progress';
-import { scaleProgress } from './progress';
+import { discardDirectory, fillTemporaryDirectory } from '../files/temporaryDirectories';
+import { scaleProgress, startStage, type ProgressOptions } from '../progress';
 import { unpackBackup } from './unpackBackup';
-import { discardDirectory, fillTemporaryDirectory } from './workDirectories';
 import { writeBackupDirectory } from './writeBackupDirectory';
 
 export interface ExportedBackup {

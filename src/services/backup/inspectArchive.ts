@@ -1,5 +1,6 @@
-import { BACKUP_LIMITS, BackupError, MANIFEST_FILE_NAME, sumSizeBytes } from '@/domain/backup';
+import { BACKUP_LIMITS, BackupError, MANIFEST_FILE_NAME } from '@/domain/backup';
 import { isDeviceError } from '@/domain/errors';
+import { sumSizeBytes } from '@/domain/files';
 import type { DeviceServices } from '@/platform/DeviceServices';
 import type { ZipEntry } from '@/platform/media';
 import { DATABASE_FILE_NAME } from '@/platform/storage';

@@ -4,16 +4,15 @@ import { replaceRows } from '@/database/backup/replaceRows';
 import { listReferencedPaths } from '@/database/backup/summaries';
 import { syncBuiltInHazards } from '@/database/hazardTemplates';
 import type { AppState, Database } from '@/database/schema';
-import { sumSizeBytes, type ManifestEntry } from '@/domain/backup';
-import { FILES_DIRECTORY_NAME } from '@/domain/files';
+import type { ManifestEntry } from '@/domain/backup';
+import { FILES_DIRECTORY_NAME, sumSizeBytes } from '@/domain/files';
 
 import type { ServiceContext } from '../context';
 import { releaseFiles } from '../files/fileCleanup';
 import { resolveStoredPath } from '../files/paths';
-import type { ProgressOptions } from '../pdf/progress';
-import { createProgressCounter, scaleProgress } from './progress';
+import { discardDirectory } from '../files/temporaryDirectories';
+import { createProgressCounter, scaleProgress, type ProgressOptions } from '../progress';
 import { createPageReader, type StagedBackup } from './stageBackup';
-import { discardDirectory } from './workDirectories';
 
 /** Returns the path under which `file` is stored. An existing file is never overwritten. */
 async function addFile(context: ServiceContext, backup: StagedBackup, file: ManifestEntry): Promise<string> {

@@ -3,23 +3,17 @@ import { getRecordSummary, getUsedDatabaseBytes, listReferencedPaths } from '@/d
 import { validateReferences } from '@/database/backup/validateReferences';
 import { validateValues } from '@/database/backup/validateValues';
 import type { Database } from '@/database/schema';
-import {
-  BackupError,
-  getManifestPages,
-  sumSizeBytes,
-  type Manifest,
-  type ManifestEntry,
-  type RecordSummary,
-} from '@/domain/backup';
+import { BackupError, getManifestPages, type Manifest, type ManifestEntry, type RecordSummary } from '@/domain/backup';
+import { sumSizeBytes } from '@/domain/files';
 import type { PickedFile } from '@/platform/media';
 import type { FileStorage } from '@/platform/storage';
 
 import type { ServiceContext } from '../context';
-import { startStage, type ProgressOptions } from '../pdf/progress';
+import { fillTemporaryDirectory } from '../files/temporaryDirectories';
+import { createProgressCounter, scaleProgress, startStage, type ProgressOptions } from '../progress';
+import { assertFreeSpace } from './assertFreeSpace';
 import { readJsonFile } from './jsonFiles';
-import { createProgressCounter, scaleProgress } from './progress';
 import { unpackBackup, type UnpackedBackup } from './unpackBackup';
-import { assertFreeSpace, fillTemporaryDirectory } from './workDirectories';
 
 /** Stored rows with their indexes take less than this multiple of their size as JSON. */
 const DATABASE_TO_JSON_RATIO = 1.5;

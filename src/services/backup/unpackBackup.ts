@@ -6,19 +6,18 @@ import {
   MANIFEST_FILE_NAME,
   manifestHeaderSchema,
   manifestSchema,
-  sumSizeBytes,
   type Manifest,
   type ManifestEntry,
 } from '@/domain/backup';
 import { isDeviceError } from '@/domain/errors';
+import { sumSizeBytes } from '@/domain/files';
 import type { DeviceServices } from '@/platform/DeviceServices';
 import type { FileStorage } from '@/platform/storage';
 
-import { startStage, type ProgressOptions } from '../pdf/progress';
+import { createProgressCounter, scaleProgress, startStage, type ProgressOptions } from '../progress';
+import { assertFreeSpace } from './assertFreeSpace';
 import { inspectArchive } from './inspectArchive';
 import { readJsonFile } from './jsonFiles';
-import { createProgressCounter, scaleProgress } from './progress';
-import { assertFreeSpace } from './workDirectories';
 
 export interface UnpackedBackup {
   manifest: Manifest;

@@ -4,21 +4,19 @@ import { getStoredSchemaVersion } from '@/database/migrateDatabase';
 import {
   BACKUP_FORMAT,
   MANIFEST_FILE_NAME,
-  sumSizeBytes,
   TABLES_DIRECTORY_NAME,
   type Manifest,
   type ManifestEntry,
   type ManifestTable,
 } from '@/domain/backup';
-import { FILES_DIRECTORY_NAME } from '@/domain/files';
+import { FILES_DIRECTORY_NAME, sumSizeBytes } from '@/domain/files';
 import type { FileStorage } from '@/platform/storage';
 
 import { getTimestamp, type ServiceContext } from '../context';
 import { resolveStoredPath } from '../files/paths';
-import { startStage, type ProgressOptions } from '../pdf/progress';
+import { createProgressCounter, startStage, type ProgressOptions } from '../progress';
+import { assertFreeSpace } from './assertFreeSpace';
 import { writeJsonFile } from './jsonFiles';
-import { createProgressCounter } from './progress';
-import { assertFreeSpace } from './workDirectories';
 
 /** The staged copy and the archive exist at the same time. */
 const COPY_COUNT = 2;

@@ -2,6 +2,7 @@ import { getDocument, getDocumentSearchText, updateDocumentRow } from '@/databas
 import type { CalendarDate } from '@/domain/dates';
 import type { ContentFields } from '@/domain/documents';
 import type { SectionEntry, SectionKey } from '@/domain/sections';
+import { joinText } from '@/domain/text';
 
 import type { ServiceContext } from '../context';
 import { editContent, writeDocument } from '../transactions';
@@ -45,4 +46,27 @@ export function setGivenToContractorDate(
   return writeDocument(context, documentId, (transaction) =>
     updateDocumentRow(transaction, documentId, { givenToContractorOn }),
   );
+}
+
+/** Appends `line` to the stored text, unless that text already contains it. */
+export function appendSectionLine(
+  context: ServiceContext,
+  { documentId, sectionKey }: Pick<SectionEntry, 'documentId' | 'sectionKey'>,
+  line: string,
+): Promise<void> {
+  return editContent(context, documentId, async (transaction) => {
+    const { body } = await transaction
+      .selectFrom('sectionEntries')
+      .select('body')
+      .where('documentId', '=', documentId)
+      .where('sectionKey', '=', sectionKey)
+      .executeTakeFirstOrThrow();
+    if (body.includes(line)) return;
+    await transaction
+      .updateTable('sectionEntries')
+      .set({ body: joinText([body.trimEnd(), line], '\n') })
+      .where('documentId', '=', documentId)
+      .where('sectionKey', '=', sectionKey)
+      .execute();
+  });
 }

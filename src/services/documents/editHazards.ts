@@ -1,31 +1,19 @@
 import { listHazards } from '@/database/documentContent';
 import { getDocument, updateDocumentRow } from '@/database/documents';
-import { selectNextSortIndex, selectValues } from '@/database/expressions';
+import { selectValues } from '@/database/expressions';
+import { getHazard, updateHazardRow, type HazardKey } from '@/database/hazardEntries';
 import { listMissingPrompts, upsertCustomHazard } from '@/database/hazardTemplates';
 import { insertRows } from '@/database/insertRows';
 import type { Database } from '@/database/schema';
+import { reserveSortIndexes, selectNextSortIndex } from '@/database/sortIndexes';
 import { getUniqueItems } from '@/domain/collections';
 import { buildHazardEntry, buildPromptEntry } from '@/domain/drafts';
-import { RuleError } from '@/domain/errors';
 import type { Applicability, HazardEntry, HazardText } from '@/domain/hazards';
 
 import type { ServiceContext } from '../context';
 import { editContent, writeDocument } from '../transactions';
 
-export type HazardKey = Pick<HazardEntry, 'documentId' | 'id'>;
 export type HazardFields = Omit<HazardEntry, keyof HazardKey | 'templateId' | 'sortIndex' | 'actionDone'>;
-
-function updateHazardRow(transaction: Database, { documentId, id }: HazardKey, changes: Partial<HazardEntry>) {
-  return transaction
-    .updateTable('hazardEntries')
-    .set(changes)
-    .where('documentId', '=', documentId)
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow(
-      () => new RuleError(`No hazard with documentId=${documentId} and id=${id}`, 'This hazard has been deleted.'),
-    );
-}
 
 async function addHazardPpe(transaction: Database, hazard: HazardEntry): Promise<void> {
   const { ppe } = await getDocument(transaction, hazard.documentId);
@@ -109,18 +97,8 @@ export function addHazard(
 export function copyHazard(context: ServiceContext, source: HazardKey): Promise<string> {
   const { documentId } = source;
   return editContent(context, documentId, async (transaction) => {
-    const hazard = await transaction
-      .selectFrom('hazardEntries')
-      .selectAll()
-      .where('documentId', '=', documentId)
-      .where('id', '=', source.id)
-      .executeTakeFirstOrThrow();
-    await transaction
-      .updateTable('hazardEntries')
-      .set((expression) => ({ sortIndex: expression('sortIndex', '+', 1) }))
-      .where('documentId', '=', documentId)
-      .where('sortIndex', '>', hazard.sortIndex)
-      .execute();
+    const hazard = await getHazard(transaction, source);
+    await reserveSortIndexes(transaction, 'hazardEntries', documentId, hazard.sortIndex + 1, 1);
     const copy = { ...hazard, id: context.generateId(), sortIndex: hazard.sortIndex + 1 };
     await insertRows(transaction, 'hazardEntries', [copy]);
     return copy.id;

@@ -1,7 +1,8 @@
-import { selectNextSortIndex } from '@/database/expressions';
 import { insertRows } from '@/database/insertRows';
 import type { Database } from '@/database/schema';
+import { reserveSortIndexes, selectNextSortIndex } from '@/database/sortIndexes';
 import type { HazardStepLink } from '@/domain/hazards';
+import { parseListItems } from '@/domain/listItems';
 import type { MethodStep } from '@/domain/sections';
 
 import type { ServiceContext } from '../context';
@@ -82,12 +83,7 @@ export function deleteMethodStep(context: ServiceContext, { documentId, id }: St
 export function restoreMethodStep(context: ServiceContext, { step, links }: DeletedMethodStep): Promise<void> {
   return editContent(context, step.documentId, async (transaction) => {
     // A step added since the deletion can have the same sortIndex.
-    await transaction
-      .updateTable('methodSteps')
-      .set((expression) => ({ sortIndex: expression('sortIndex', '+', 1) }))
-      .where('documentId', '=', step.documentId)
-      .where('sortIndex', '>=', step.sortIndex)
-      .execute();
+    await reserveSortIndexes(transaction, 'methodSteps', step.documentId, step.sortIndex, 1);
     await insertRows(transaction, 'methodSteps', [step]);
     await insertRows(transaction, 'hazardStepLinks', links);
   });
@@ -103,5 +99,27 @@ export function setHazardStepLink(context: ServiceContext, link: HazardStepLink,
         .where((expression) => expression.and(link))
         .execute();
     }
+  });
+}
+
+/** Replaces a step with one step per line of its description. The first keeps the step's ID and hazards. */
+export function splitMethodStep(context: ServiceContext, { documentId, id }: StepKey): Promise<void> {
+  return editContent(context, documentId, async (transaction) => {
+    const step = await transaction
+      .selectFrom('methodSteps')
+      .selectAll()
+      .where('documentId', '=', documentId)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    const [firstLine = '', ...otherLines] = parseListItems(step.description);
+    await updateStepRow(transaction, step, { description: firstLine });
+    await reserveSortIndexes(transaction, 'methodSteps', documentId, step.sortIndex + 1, otherLines.length);
+    const newSteps = otherLines.map((description, index) => ({
+      documentId,
+      id: context.generateId(),
+      description,
+      sortIndex: step.sortIndex + index + 1,
+    }));
+    await insertRows(transaction, 'methodSteps', newSteps);
   });
 }

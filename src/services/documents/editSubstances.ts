@@ -1,4 +1,4 @@
-import { selectNextSortIndex } from '@/database/expressions';
+import { selectNextSortIndex } from '@/database/sortIndexes';
 import type { SubstanceValues } from '@/domain/substanceForm';
 import type { Substance } from '@/domain/substances';
 

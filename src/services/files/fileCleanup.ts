@@ -3,7 +3,8 @@ import { selectValues } from '@/database/expressions';
 import { FILES_DIRECTORY_NAME, type StoredFile } from '@/domain/files';
 
 import type { ServiceContext } from '../context';
-import { resolveStoredPath, TEMPORARY_DIRECTORY_NAME } from './paths';
+import { resolveStoredPath } from './paths';
+import { TEMPORARY_DIRECTORY_NAME } from './temporaryDirectories';
 
 /** A younger file can belong to an import in progress, or be open in an app that it was shared with. */
 const MIN_CLEANUP_AGE_MS = 24 * 60 * 60 * 1000;

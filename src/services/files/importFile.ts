@@ -13,7 +13,8 @@ import type { PickedFile } from '@/platform/media';
 import type { ServiceContext } from '../context';
 import { readByteRange } from './fileBytes';
 import { releaseFiles } from './fileCleanup';
-import { createTemporaryDirectory, resolveStoredPath } from './paths';
+import { resolveStoredPath } from './paths';
+import { createTemporaryDirectory, discardDirectory } from './temporaryDirectories';
 
 const JPEG_QUALITY = 0.85;
 
@@ -33,7 +34,7 @@ async function withTemporaryCopy<Result>(
     assertFileSize(await fileStorage.getSizeBytes(path));
     return await storeCopy(path, detectFileType(await readByteRange(fileStorage, path, 0, SIGNATURE_BYTE_COUNT)));
   } finally {
-    await fileStorage.remove(directory);
+    await discardDirectory(context, directory);
   }
 }
 

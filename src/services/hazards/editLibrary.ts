@@ -1,10 +1,10 @@
 import { selectValues } from '@/database/expressions';
+import { getHazard, updateHazardRow, type HazardKey } from '@/database/hazardEntries';
 import { findHazardTemplate, upsertCustomHazard } from '@/database/hazardTemplates';
 import type { Database } from '@/database/schema';
 import type { HazardEntry, HazardText } from '@/domain/hazards';
 
 import type { ServiceContext } from '../context';
-import type { HazardKey } from '../documents/editHazards';
 import { writeRecords } from '../transactions';
 
 /** Replaces the text of the custom hazard `templateId`, or adds one when it is null. Returns the hazard's ID. */
@@ -48,20 +48,12 @@ export async function findCustomTemplateId(database: Database, { templateId }: H
 }
 
 /** Saves the text of a Draft's hazard as a custom hazard. Saving it again updates the same one. */
-export function saveHazardToLibrary(context: ServiceContext, { documentId, id }: HazardKey): Promise<void> {
+export function saveHazardToLibrary(context: ServiceContext, key: HazardKey): Promise<void> {
   return writeRecords(context, async (transaction) => {
-    const hazard = await transaction
-      .selectFrom('hazardEntries')
-      .selectAll()
-      .where((expression) => expression.and({ documentId, id }))
-      .executeTakeFirstOrThrow();
+    const hazard = await getHazard(transaction, key);
     const templateId = (await findCustomTemplateId(transaction, hazard)) ?? context.generateId();
     await upsertCustomHazard(transaction, templateId, hazard);
     // templateId is not printed, so the signatures stay. It stops the Draft offering the saved hazard as a new prompt.
-    await transaction
-      .updateTable('hazardEntries')
-      .set({ templateId })
-      .where((expression) => expression.and({ documentId, id }))
-      .execute();
+    await updateHazardRow(transaction, key, { templateId });
   });
 }

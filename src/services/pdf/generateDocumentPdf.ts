@@ -3,10 +3,10 @@ import { DOCUMENT_STATUS_LABELS, DOCUMENT_TYPE_LABELS, type DocumentContent } fr
 import { buildPrintJob } from '@/pdf/buildPrintJob';
 import type { DeviceServices } from '@/platform/DeviceServices';
 import { getToday } from '@/services/context';
+import { startStage, type ProgressOptions } from '@/services/progress';
 
 import { printHtml } from './printHtml';
 import { loadLogoUri, loadPhotoUris, PHOTO_PROGRESS_FRACTION } from './printImages';
-import { startStage, type ProgressOptions } from './progress';
 import { writePdfFile, type PdfFile } from './writePdfFile';
 
 /** Rejects as soon as it can after `options.signal` aborts, and then leaves no file behind. */

@@ -1,13 +1,13 @@
 import type { PaperSize } from '@/domain/company';
 import { isDeviceError } from '@/domain/errors';
+import { calculateScaledWidth } from '@/domain/fileImport';
 import { isImageMime, type StoredMime } from '@/domain/files';
 import type { PdfMerger } from '@/pdf/assembly/PdfMerger';
 import { PAPER_DIMENSIONS } from '@/pdf/geometry';
 import type { DeviceServices } from '@/platform/DeviceServices';
-import type { ImageSize } from '@/platform/media';
 import { readFileBytes } from '@/services/files/fileBytes';
+import { startStage, type ProgressOptions } from '@/services/progress';
 
-import { startStage, type ProgressOptions } from './progress';
 import { writePdfFile, type PdfFile } from './writePdfFile';
 
 /** The merged file is built in memory, at about four times the size of what is appended. */
@@ -52,17 +52,18 @@ interface MergeResult<Input> {
   skippedInputs: { input: Input; reason: SkipReason }[];
 }
 
-function selectImageWidth({ width, height }: ImageSize): number {
-  return Math.max(1, Math.round(width * Math.min(1, Math.sqrt(MAX_IMAGE_PIXEL_COUNT / (width * height)))));
-}
-
 /** pdf-lib embeds a JPEG as it is, but would decode a PNG in JavaScript. Returns null for an unreadable image. */
 async function readAsJpeg(
   { fileStorage, imageConverter }: MergeServices,
   sourcePath: string,
 ): Promise<Uint8Array | null> {
   const image = await imageConverter
-    .convertImage({ sourcePath, format: 'jpeg', quality: IMAGE_QUALITY, selectWidth: selectImageWidth })
+    .convertImage({
+      sourcePath,
+      format: 'jpeg',
+      quality: IMAGE_QUALITY,
+      selectWidth: (size) => calculateScaledWidth(size, MAX_IMAGE_PIXEL_COUNT),
+    })
     .catch((error: unknown) => {
       if (isDeviceError(error, 'UnreadableImage')) return null;
       throw error;

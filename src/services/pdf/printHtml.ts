@@ -2,8 +2,7 @@ import { AppError } from '@/domain/errors';
 import type { DeviceServices } from '@/platform/DeviceServices';
 import type { HtmlPrinter, PrintRequest } from '@/platform/printing';
 import { readFileBytes } from '@/services/files/fileBytes';
-
-import { rejectOnAbort, throwIfAborted } from './progress';
+import { rejectOnAbort, throwIfAborted } from '@/services/progress';
 
 export const PRINT_TIMEOUT_MS = 60_000;
 

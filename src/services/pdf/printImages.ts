@@ -4,8 +4,7 @@ import { isSitePhoto } from '@/pdf/sections/attachments';
 import type { DeviceServices } from '@/platform/DeviceServices';
 import type { ImageConversion, ImageSize } from '@/platform/media';
 import { resolveStoredPath } from '@/services/files/paths';
-
-import { startStage, type ProgressOptions } from './progress';
+import { startStage, type ProgressOptions } from '@/services/progress';
 
 /** Pixel bounds that give about 290 dpi in the header and 250 dpi in the photo grid. */
 const LOGO_BOUNDS = { width: 480, height: 136 };

@@ -2,9 +2,8 @@ import { sanitizeFileName } from '@/domain/fileNames';
 import type { PdfBytes } from '@/pdf/assembly/pdfFile';
 import type { DeviceServices } from '@/platform/DeviceServices';
 import { appendFileBytes } from '@/services/files/fileBytes';
-import { createTemporaryDirectory } from '@/services/files/paths';
-
-import { startStage, type ProgressOptions } from './progress';
+import { fillTemporaryDirectory } from '@/services/files/temporaryDirectories';
+import { startStage, type ProgressOptions } from '@/services/progress';
 
 export interface PdfFile {
   /** Inside a temporary directory of its own. */
@@ -22,15 +21,11 @@ export async function writePdfFile(
   options: ProgressOptions,
 ): Promise<PdfFile> {
   startStage(options, 'Saving the PDF', 0.95);
-  const directory = await createTemporaryDirectory(services);
-  const fileName = sanitizeFileName(baseName, 'pdf');
-  const path = `${directory}/${fileName}`;
-  try {
+  return fillTemporaryDirectory(services, async (directory) => {
+    const fileName = sanitizeFileName(baseName, 'pdf');
+    const path = `${directory}/${fileName}`;
     await appendFileBytes(services.fileStorage, path, bytes);
     startStage(options, 'Done', 1);
-  } catch (error) {
-    await services.fileStorage.remove(directory);
-    throw error;
-  }
-  return { path, fileName, sizeBytes: bytes.length, pageCount };
+    return { path, fileName, sizeBytes: bytes.length, pageCount };
+  });
 }

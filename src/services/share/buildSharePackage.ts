@@ -1,13 +1,13 @@
 import type { PaperSize } from '@/domain/company';
 import type { SafetyDocument } from '@/domain/documents';
-import { AppError } from '@/domain/errors';
 import { sanitizeFileName } from '@/domain/fileNames';
-import { sumSizeBytes, type PackageFormat, type SharedFile } from '@/domain/sharePackage';
+import type { PackageFormat, SharedFile } from '@/domain/sharePackage';
 import type { DeviceServices } from '@/platform/DeviceServices';
 import type { LocalFile } from '@/platform/media';
-import { createTemporaryDirectory } from '@/services/files/paths';
+import { createCompleteArchive } from '@/services/files/archives';
+import { discardDirectory, fillTemporaryDirectory } from '@/services/files/temporaryDirectories';
 import { mergePdfFiles, type SkipReason } from '@/services/pdf/mergePdfFiles';
-import { startStage, type ProgressOptions } from '@/services/pdf/progress';
+import { startStage, type ProgressOptions } from '@/services/progress';
 
 import { resolveSharedFile, stageFiles, type SourceFile } from './stageFiles';
 
@@ -27,39 +27,19 @@ export interface SharePackage {
   unappendedFiles: { title: string; reason: SkipReason }[];
 }
 
-/** The iOS archiver ignores a failure to write one entry, so compare the archive with its source. */
-async function assertArchiveComplete(services: DeviceServices, directory: string, archivePath: string): Promise<void> {
-  const expectedEntries = await services.fileStorage.listDirectory(directory);
-  const entries = await services.zipArchiver.listEntries(archivePath);
-  if (entries.length === expectedEntries.length && sumSizeBytes(entries) === sumSizeBytes(expectedEntries)) return;
-  throw new AppError(
-    `Archive has entryCount=${entries.length}, sizeBytes=${sumSizeBytes(entries)}; ` +
-      `expected ${expectedEntries.length} and ${sumSizeBytes(expectedEntries)}`,
-    'The ZIP file could not be written in full. Free up some space, or send separate files.',
-  );
-}
-
 async function archiveFiles(
   services: DeviceServices,
   sources: SourceFile[],
   title: string,
   options: ProgressOptions,
 ): Promise<LocalFile> {
-  const { fileStorage, zipArchiver } = services;
-  const outputDirectory = await createTemporaryDirectory(services);
-  const path = `${outputDirectory}/${sanitizeFileName(title, 'zip')}`;
   const { directory } = await stageFiles(services, sources, options);
-  try {
+  return fillTemporaryDirectory(services, async (outputDirectory): Promise<LocalFile> => {
+    const path = `${outputDirectory}/${sanitizeFileName(title, 'zip')}`;
     startStage(options, 'Making the ZIP file', 1);
-    await zipArchiver.createArchive(directory, path);
-    await assertArchiveComplete(services, directory, path);
+    await createCompleteArchive(services, directory, path);
     return { path, mime: 'application/zip' };
-  } catch (error) {
-    await fileStorage.remove(outputDirectory);
-    throw error;
-  } finally {
-    await fileStorage.remove(directory);
-  }
+  }).finally(() => discardDirectory(services, directory));
 }
 
 /** Every file of `request` reaches the result, whatever the format. */

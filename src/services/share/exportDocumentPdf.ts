@@ -3,8 +3,8 @@ import { getDocumentContent } from '@/database/documentContent';
 import { getPdfExpiryWarning } from '@/domain/sharePackage';
 import { getToday, type ServiceContext } from '@/services/context';
 import { generateDocumentPdf } from '@/services/pdf/generateDocumentPdf';
-import type { ProgressOptions } from '@/services/pdf/progress';
 import type { PdfFile } from '@/services/pdf/writePdfFile';
+import type { ProgressOptions } from '@/services/progress';
 
 export interface ExportedPdf extends PdfFile {
   mime: 'application/pdf';

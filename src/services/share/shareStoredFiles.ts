@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/errors';
-import { formatFileList, type SharedFile } from '@/domain/sharePackage';
+import type { SharedFile } from '@/domain/sharePackage';
+import { formatBulletList } from '@/domain/text';
 import type { DeviceServices } from '@/platform/DeviceServices';
 import { resolveStoredPath } from '@/services/files/paths';
 
@@ -21,7 +22,7 @@ export async function shareStoredFiles(services: DeviceServices, files: readonly
   if (missingFiles.length > 0) {
     throw new AppError(
       `Stored files do not exist: filePaths=${missingFiles.map(({ filePath }) => filePath).join(',')}`,
-      `No longer on this phone:\n${formatFileList(missingFiles.map(({ title }) => title))}`,
+      `No longer on this phone:\n${formatBulletList(missingFiles.map(({ title }) => title))}`,
     );
   }
   const sources = files.map((file) => resolveSharedFile(services, file));

@@ -3,8 +3,9 @@ import { assignFileNames } from '@/domain/sharedFileNames';
 import type { SharedFile } from '@/domain/sharePackage';
 import type { DeviceServices } from '@/platform/DeviceServices';
 import type { LocalFile } from '@/platform/media';
-import { createTemporaryDirectory, resolveStoredPath } from '@/services/files/paths';
-import { startStage, type ProgressOptions } from '@/services/pdf/progress';
+import { resolveStoredPath } from '@/services/files/paths';
+import { fillTemporaryDirectory } from '@/services/files/temporaryDirectories';
+import { startStage, type ProgressOptions } from '@/services/progress';
 
 export interface SourceFile {
   /** Absolute. */
@@ -21,23 +22,19 @@ export function resolveSharedFile({ fileStorage }: DeviceServices, { filePath, m
  * Copies `sources` into a new cache directory, because the share sheet reads only the cache and shows the names on
  * disk. A failure or cancellation leaves no copy behind.
  */
-export async function stageFiles(
+export function stageFiles(
   services: DeviceServices,
   sources: readonly SourceFile[],
   options: ProgressOptions = {},
 ): Promise<{ directory: string; files: LocalFile[] }> {
-  const directory = await createTemporaryDirectory(services);
-  const files: LocalFile[] = [];
-  try {
+  return fillTemporaryDirectory(services, async (directory) => {
+    const files: LocalFile[] = [];
     for (const [index, { path, mime, fileName }] of assignFileNames(sources).entries()) {
       startStage(options, `Preparing file ${index + 1} of ${sources.length}`, index / sources.length);
       const stagedPath = `${directory}/${fileName}`;
       await services.fileStorage.copyFile(path, stagedPath);
       files.push({ path: stagedPath, mime });
     }
-  } catch (error) {
-    await services.fileStorage.remove(directory);
-    throw error;
-  }
-  return { directory, files };
+    return { directory, files };
+  });
 }

@@ -4,6 +4,8 @@ import {
   moveMethodStep,
   restoreMethodStep,
   setHazardStepLink,
+  splitMethodStep,
+  updateMethodStep,
 } from '@/services/documents/editMethodSteps';
 
 import { createDraft, OPEN_EDGE_ID, readContent, readHazard, startTestServices } from '../../support/services';
@@ -57,4 +59,24 @@ test('removes a hazard link', async () => {
   const { context, documentId, link } = await arrangeSteps();
   await setHazardStepLink(context, link, false);
   expect((await readContent(context, documentId)).hazardLinks).toEqual([]);
+});
+
+describe('splitMethodStep', () => {
+  async function arrangeSplitStep(stepIndex) {
+    const { context, documentId, steps } = await arrangeSteps();
+    await updateMethodStep(context, steps[stepIndex], '- X\n- Y\n- Z');
+    await splitMethodStep(context, steps[stepIndex]);
+    return { context, documentId };
+  }
+
+  test('inserts the new steps before the steps that followed', async () => {
+    const { context, documentId } = await arrangeSplitStep(1);
+    expect(await readOrder(context, documentId)).toBe('AXYZC');
+  });
+
+  test('keeps the linked hazards on the first line', async () => {
+    const { context, documentId } = await arrangeSplitStep(2);
+    const { methodSteps, hazardLinks } = await readContent(context, documentId);
+    expect(hazardLinks).toMatchObject([{ methodStepId: methodSteps[2].id }]);
+  });
 });

@@ -1,5 +1,6 @@
 import { deleteStaleFiles } from '@/services/files/fileCleanup';
-import { createTemporaryDirectory, resolveStoredPath } from '@/services/files/paths';
+import { resolveStoredPath } from '@/services/files/paths';
+import { createTemporaryDirectory } from '@/services/files/temporaryDirectories';
 import { startServices } from '@/services/startServices';
 
 import { createFakeDeviceServices } from '../../fakes/createFakeDeviceServices';

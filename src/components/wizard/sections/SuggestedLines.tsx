@@ -11,7 +11,7 @@ import { SECTION_GUIDANCE } from '@/content/sectionGuidance';
 import type { SectionEntry } from '@/domain/sections';
 import type { DocumentEditor } from '@/hooks/documents/useDocumentEditor';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
-import { appendSectionLine } from '@/services/documents/appendSectionLine';
+import { appendSectionLine } from '@/services/documents/editFields';
 
 const COLLAPSED_LINE_COUNT = 3;
 

@@ -1,5 +1,5 @@
 import { useOverlay } from '@/components/overlay/useOverlay';
-import type { ProgressOptions } from '@/services/pdf/progress';
+import type { ProgressOptions } from '@/services/progress';
 
 /** Returns a function that runs `task` behind a progress dialog, and resolves with null when a cancellation stops it. */
 export function useCancellableProgress() {

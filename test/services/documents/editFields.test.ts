@@ -1,4 +1,4 @@
-import { appendSectionLine } from '@/services/documents/appendSectionLine';
+import { appendSectionLine } from '@/services/documents/editFields';
 
 import { createDraft, readContent, startTestServices } from '../../support/services';
 
