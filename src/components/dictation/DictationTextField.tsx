@@ -1,6 +1,6 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { TextField, type TextFieldProps } from '@/components/common/TextField';
@@ -13,15 +13,17 @@ import { DictationStatus } from './DictationStatus';
 export function DictationTextField(props: Omit<TextFieldProps, 'accessory'>) {
   const styles = useStyles();
   const dictation = useDictation(props);
+
+  function startDictation(): void {
+    // The keyboard would cover the transcript and any failure, which appear below the field.
+    Keyboard.dismiss();
+    dictation.startDictation();
+  }
+
   const microphoneButton = dictation.isListening ? (
     <IconButton icon={Square} variant="filled" accessibilityLabel="Stop dictation" onPress={dictation.stopListening} />
   ) : (
-    <IconButton
-      icon={Mic}
-      variant="tinted"
-      accessibilityLabel={`Dictate ${props.label}`}
-      onPress={dictation.startDictation}
-    />
+    <IconButton icon={Mic} variant="tinted" accessibilityLabel={`Dictate ${props.label}`} onPress={startDictation} />
   );
 
   return (
