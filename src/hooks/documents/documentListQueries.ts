@@ -3,6 +3,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { countDocumentsByStatus, listDocuments, type DocumentFilter } from '@/database/documents';
 
 import { useServiceContext } from '../useServiceContext';
+import { useTabQueryOptions } from '../useTabQueryOptions';
 import { DOCUMENT_LIST_KEY } from './documentQueries';
 
 const DOCUMENT_PAGE_SIZE = 30;
@@ -11,6 +12,7 @@ const DOCUMENT_PAGE_SIZE = 30;
 export function useDocumentSummaries(filter: DocumentFilter) {
   const { database } = useServiceContext();
   return useInfiniteQuery({
+    ...useTabQueryOptions(),
     queryKey: [...DOCUMENT_LIST_KEY, 'summaries', filter],
     queryFn: ({ pageParam: offset }) => listDocuments(database, filter, { offset, limit: DOCUMENT_PAGE_SIZE }),
     initialPageParam: 0,
@@ -22,5 +24,9 @@ export function useDocumentSummaries(filter: DocumentFilter) {
 
 export function useDocumentCounts() {
   const { database } = useServiceContext();
-  return useQuery({ queryKey: [...DOCUMENT_LIST_KEY, 'counts'], queryFn: () => countDocumentsByStatus(database) });
+  return useQuery({
+    ...useTabQueryOptions(),
+    queryKey: [...DOCUMENT_LIST_KEY, 'counts'],
+    queryFn: () => countDocumentsByStatus(database),
+  });
 }

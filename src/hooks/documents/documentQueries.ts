@@ -2,7 +2,7 @@ import { queryOptions, useQueries, useQuery, type UseQueryResult } from '@tansta
 
 import { getDocumentDetails, listHazards } from '@/database/documentContent';
 import type { Database } from '@/database/schema';
-import type { DocumentContent, DocumentDetails } from '@/domain/documents';
+import type { DocumentContent, DocumentDetails, SafetyDocument } from '@/domain/documents';
 import type { HazardEntry } from '@/domain/hazards';
 
 import { useServiceContext } from '../useServiceContext';
@@ -28,6 +28,16 @@ export function useDocumentDetails(documentId: string) {
   return useQuery(getDetailsQuery(useServiceContext().database, documentId));
 }
 
+export type DocumentState = Pick<SafetyDocument, 'id' | 'status' | 'currentStepKey'>;
+
+/** Loads the details, but does not re-render the caller for an edit to the content. */
+export function useDocumentState(documentId: string) {
+  return useQuery({
+    ...getDetailsQuery(useServiceContext().database, documentId),
+    select: ({ document: { id, status, currentStepKey } }): DocumentState => ({ id, status, currentStepKey }),
+  });
+}
+
 /** Re-renders the caller only when the result of `select` changes. */
 export function useHazards<Selection>(documentId: string, select: (hazards: HazardEntry[]) => Selection) {
   return useQuery({ ...getHazardsQuery(useServiceContext().database, documentId), select });
@@ -42,11 +52,15 @@ function combineContent([details, hazards]: [UseQueryResult<DocumentDetails>, Us
   };
 }
 
-/** Re-renders the caller after every saved edit to the document. */
-export function useDocumentContent(documentId: string) {
+/** Re-renders the caller after every saved edit to the document, unless `isPaused`. */
+export function useDocumentContent(documentId: string, { isPaused = false } = {}) {
   const { database } = useServiceContext();
+  const notifyOnChangeProps = isPaused ? [] : undefined;
   return useQueries({
-    queries: [getDetailsQuery(database, documentId), getHazardsQuery(database, documentId)],
+    queries: [
+      { ...getDetailsQuery(database, documentId), notifyOnChangeProps },
+      { ...getHazardsQuery(database, documentId), notifyOnChangeProps },
+    ],
     combine: combineContent,
   });
 }

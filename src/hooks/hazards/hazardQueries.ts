@@ -6,10 +6,15 @@ import type { HazardEntry } from '@/domain/hazards';
 
 import { getHazardsQuery } from '../documents/documentQueries';
 import { useServiceContext } from '../useServiceContext';
+import { useTabQueryOptions } from '../useTabQueryOptions';
 
 export function useHazardTemplates() {
   const { database } = useServiceContext();
-  return useQuery({ queryKey: ['hazardTemplates'], queryFn: () => listHazardTemplates(database) });
+  return useQuery({
+    ...useTabQueryOptions(),
+    queryKey: ['hazardTemplates'],
+    queryFn: () => listHazardTemplates(database),
+  });
 }
 
 /** The data is null when `templateId` is undefined or has been deleted. */

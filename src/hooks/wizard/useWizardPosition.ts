@@ -4,12 +4,11 @@ import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { FindingTarget } from '@/domain/approval';
-import type { SafetyDocument } from '@/domain/documents';
 import type { WizardStepKey } from '@/domain/wizardSteps';
 import type { RootNavigation } from '@/navigation/types';
 import { saveCurrentStep } from '@/services/documents/saveCurrentStep';
 
-import { getDetailsQuery } from '../documents/documentQueries';
+import { getDetailsQuery, type DocumentState } from '../documents/documentQueries';
 import { useSaveQueue } from '../useSaveQueue';
 import { useServiceContext } from '../useServiceContext';
 
@@ -34,7 +33,7 @@ function useSavedStep(documentId: string, stepKey: WizardStepKey): void {
 }
 
 /** Tracks the open step. It starts at `routeTarget` or the saved step, and follows each new `routeTarget`. */
-export function useWizardPosition({ id: documentId, currentStepKey }: SafetyDocument, routeTarget?: FindingTarget) {
+export function useWizardPosition({ id: documentId, currentStepKey }: DocumentState, routeTarget?: FindingTarget) {
   const navigation = useNavigation<RootNavigation>();
   const [position, setPosition] = useState<FindingTarget>(routeTarget ?? { stepKey: currentStepKey });
   const [followedTarget, setFollowedTarget] = useState(routeTarget);

@@ -11,6 +11,7 @@ import {
 import type { EvidenceItem, Worker } from '@/domain/workforce';
 
 import { useServiceContext } from '../useServiceContext';
+import { useTabQueryOptions } from '../useTabQueryOptions';
 import { useToday } from '../useToday';
 
 const REGISTER_PAGE_SIZE = 30;
@@ -20,6 +21,7 @@ export function useWorkerSummaries(filter: WorkerFilter) {
   const { database } = useServiceContext();
   const today = useToday();
   return useInfiniteQuery({
+    ...useTabQueryOptions(),
     queryKey: ['workerSummaries', filter, today],
     queryFn: ({ pageParam: offset }) =>
       listWorkerSummaries(database, filter, today, { offset, limit: REGISTER_PAGE_SIZE }),
@@ -32,7 +34,7 @@ export function useWorkerSummaries(filter: WorkerFilter) {
 
 export function useWorkerCounts() {
   const { database } = useServiceContext();
-  return useQuery({ queryKey: ['workerCounts'], queryFn: () => countWorkers(database) });
+  return useQuery({ ...useTabQueryOptions(), queryKey: ['workerCounts'], queryFn: () => countWorkers(database) });
 }
 
 export interface WorkerDetails {

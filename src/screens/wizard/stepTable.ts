@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { WizardStepKey } from '@/domain/wizardSteps';
 
-import type { StepProps } from './stepProps';
+import type { SelfLoadingStepProps, StepProps } from './stepProps';
 import { CommunicationStep } from './steps/CommunicationStep';
 import { CompetenciesStep, ReadOnlyCompetenciesStep } from './steps/CompetenciesStep';
 import { EmergencyStep, ReadOnlyEmergencyStep } from './steps/EmergencyStep';
@@ -17,7 +17,9 @@ import { ReadOnlyToolsStep, ToolsStep } from './steps/ToolsStep';
 import { ReadOnlyWorkforceStep, WorkforceStep } from './steps/WorkforceStep';
 
 interface StepDefinition {
-  Content: ComponentType<StepProps>;
+  Content?: ComponentType<StepProps>;
+  /** Takes the place of `Content`. */
+  SelfLoadingContent?: ComponentType<SelfLoadingStepProps>;
   /** Replaces `Content` when the document is not a Draft. */
   ReadOnlyContent?: ComponentType<StepProps>;
   /** Replaces the Back and Next buttons. */
@@ -31,7 +33,7 @@ export const STEP_TABLE: Record<WizardStepKey, StepDefinition> = {
   workforce: { Content: WorkforceStep, ReadOnlyContent: ReadOnlyWorkforceStep },
   competencies: { Content: CompetenciesStep, ReadOnlyContent: ReadOnlyCompetenciesStep },
   method: { Content: MethodStatementStep, ReadOnlyContent: ReadOnlyMethodStatementStep },
-  risk: { Content: RiskStep },
+  risk: { SelfLoadingContent: RiskStep },
   permits: defineTextStep('permits'),
   access: defineTextStep('access'),
   tools: { Content: ToolsStep, ReadOnlyContent: ReadOnlyToolsStep },

@@ -1,12 +1,11 @@
 import { QueryView } from '@/components/common/QueryView';
 import { useHazards } from '@/hooks/documents/documentQueries';
 
-import type { StepProps } from '../stepProps';
+import type { SelfLoadingStepProps } from '../stepProps';
 import { ReadOnlyRiskList } from './risk/ReadOnlyRiskList';
 import { RiskList } from './risk/RiskList';
 
-export function RiskStep({ details, editor, targetFieldKey, goToTarget }: StepProps) {
-  const { id: documentId, status } = details.document;
+export function RiskStep({ documentId, status, editor, targetFieldKey, goToTarget }: SelfLoadingStepProps) {
   // The constant selection subscribes to the loading state only. Each row subscribes to its own hazard.
   const query = useHazards(documentId, () => true);
   if (status !== 'Draft') return <ReadOnlyRiskList documentId={documentId} goToTarget={goToTarget} />;

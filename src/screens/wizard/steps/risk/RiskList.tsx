@@ -3,7 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
@@ -30,8 +30,8 @@ import { RiskListControls } from './RiskListControls';
 
 type RiskListProps = Omit<StepProps, 'details'> & { documentId: string };
 
-/** Memoized, because the wizard re-renders after every saved answer. Requires the hazards to be loaded. */
-export const RiskList = memo(function RiskList({ documentId, editor, targetFieldKey, goToTarget }: RiskListProps) {
+/** Requires the hazards to be loaded. */
+export function RiskList({ documentId, editor, targetFieldKey, goToTarget }: RiskListProps) {
   const navigation = useNavigation<RootNavigation>();
   const readHazards = useHazardReader(documentId);
   const [view, setView] = useState(() => createInitialRiskListView(readHazards(), targetFieldKey));
@@ -136,4 +136,4 @@ export const RiskList = memo(function RiskList({ documentId, editor, targetField
       {!isSearch && <AnswerStatusBar documentId={documentId} onReview={() => goToTarget({ stepKey: 'review' })} />}
     </>
   );
-});
+}
