@@ -15,11 +15,13 @@ export async function insertRows<Table extends keyof Tables>(
   const [firstRow] = rows;
   if (!firstRow) return;
   const columns = Object.keys(firstRow);
+  // json_each renders its value again for every column that reads it, unless the rows are materialized.
   // "WHERE TRUE" stops SQLite from parsing ON CONFLICT as a join constraint.
   await sql`
     INSERT INTO ${sql.table(table)} (${sql.join(columns.map((column) => sql.id(column)))})
+    WITH newRows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${rows}))
     SELECT ${sql.join(columns.map((column) => sql`value ->> ${sql.lit(column)}`))}
-    FROM json_each(${rows}) WHERE TRUE ${conflictClause}`.execute(database);
+    FROM newRows WHERE TRUE ${conflictClause}`.execute(database);
 }
 
 export function assignDocumentId<Row>(rows: readonly Row[], documentId: string): (Row & { documentId: string })[] {

@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -16,7 +17,7 @@ export const DATE_FORMATS = ['d MMM yyyy', 'MMM d, yyyy', 'dd/MM/yyyy', 'MM/dd/y
 export type DateFormat = (typeof DATE_FORMATS)[number];
 
 export function toCalendarDate(time: Date): CalendarDate {
-  return format(time, 'yyyy-MM-dd');
+  return formatISO(time, { representation: 'date' });
 }
 
 /** Returns local noon, which daylight saving time cannot move to another day. */
