@@ -41,11 +41,18 @@ function addWriteFaults<Parameters extends string[]>(write: (...parameters: Para
   };
 }
 
+function isMissing(path: string): boolean {
+  return hasFault('missingPdfs') && /\/files\/[^/]+\.pdf$/.test(path);
+}
+
 function addFileFaults(fileStorage: FileStorage): FileStorage {
   return {
     ...fileStorage,
     appendBase64: addWriteFaults(fileStorage.appendBase64),
     copyFile: addWriteFaults(fileStorage.copyFile),
+    exists: async (path) => !isMissing(path) && fileStorage.exists(path),
+    listDirectory: async (path) =>
+      (await fileStorage.listDirectory(path)).filter(({ name }) => !isMissing(`${path}/${name}`)),
     getFreeBytes: async () => (hasFault('diskFull') ? 0 : fileStorage.getFreeBytes()),
   };
 }
@@ -66,6 +73,11 @@ export function addFaults(services: DeviceServices): DeviceServices {
     async openSqlConnection() {
       if (hasFault('startupFailure')) throw new Error('unable to open database file');
       return addSqlFaults(await services.openSqlConnection());
+    },
+    // Screens read the clock while they render.
+    getCurrentTime() {
+      if (hasFault('renderFailure')) throw new Error('fault=renderFailure');
+      return services.getCurrentTime();
     },
     fileStorage: addFileFaults(services.fileStorage),
     htmlPrinter: {

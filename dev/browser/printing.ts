@@ -1,5 +1,4 @@
-import { fromByteArray } from 'base64-js';
-
+import { encodeBase64 } from '@/domain/base64';
 import { AppError } from '@/domain/errors';
 import { PRINT_FONT_FILE_NAMES, type FontSource, type PrintRequest } from '@/platform/printing';
 
@@ -14,6 +13,6 @@ export async function printOnServer(request: PrintRequest): Promise<Uint8Array> 
 export const servedFontSource: FontSource = {
   async readBase64(weight) {
     const response = await fetch(new URL(`../../assets/fonts/${PRINT_FONT_FILE_NAMES[weight]}`, import.meta.url));
-    return fromByteArray(new Uint8Array(await response.arrayBuffer()));
+    return encodeBase64(new Uint8Array(await response.arrayBuffer()));
   },
 };

@@ -17,5 +17,7 @@ export interface Scene {
   data?: 'firstLaunch' | 'empty' | 'sample';
   /** Active from launch. */
   faults?: Fault[];
+  /** Matches the console errors that the scene causes on purpose. */
+  expectedProblems?: RegExp;
   run(controls: SceneControls): Promise<void>;
 }

@@ -57,5 +57,5 @@ export async function runScene(context: BrowserContext, scene: Scene, output: Sc
     problems.push(String(error));
     await capture(`failed-${scene.name.replaceAll('/', '-')}`);
   }
-  return problems;
+  return problems.filter((problem) => !scene.expectedProblems?.test(problem));
 }

@@ -68,6 +68,27 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'missing files',
+    faults: ['missingPdfs'],
+    async run({ page, capture }) {
+      await openBackupScreen(page);
+      await pressButton(page, 'Export backup');
+      await page.getByText('Backup ready').waitFor();
+      await capture('backup-missing-files');
+    },
+  },
+  {
+    name: 'crash',
+    expectedProblems: /fault=renderFailure/,
+    async run({ page, capture, setFaults }) {
+      await page.getByText('Gutter clearance').waitFor();
+      await setFaults(['renderFailure']);
+      await page.getByRole('tab', { name: 'Workforce' }).click();
+      await page.getByText('Something went wrong').waitFor();
+      await capture('crash');
+    },
+  },
+  {
     name: 'reminder',
     async run({ page, capture }) {
       await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + REMINDER_DELAY_MS);

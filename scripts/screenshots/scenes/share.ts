@@ -65,6 +65,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'missing files',
+    faults: ['missingPdfs'],
+    async run({ page, capture }) {
+      await openSharePackage(page, /^Switchboard replacement/);
+      await pressButton(page, 'Share');
+      await page.getByText(/files are missing/).waitFor();
+      await capture('share-package-missing-files');
+    },
+  },
+  {
     name: 'read failure',
     async run({ page, capture, setFaults }) {
       await pressButton(page, /^Flat roof repair.*Approved/);
