@@ -63,6 +63,8 @@ export const scenes: Scene[] = [
       await getRadio(page, /^Likelihood before controls: 4/).click();
       await getRadio(page, /^Severity before controls: 4/).click();
       await capture('hazard-editor-rated');
+      await pressButton(page, /^Who is at risk, /);
+      await capture('hazard-editor-at-risk');
       await scrollToTop(page.getByRole('heading', { name: 'Controls', exact: true }));
       await capture('hazard-editor-controls');
       await getRadio(page, /^Likelihood after controls: 5/).click();
@@ -113,18 +115,6 @@ export const scenes: Scene[] = [
       await pressButton(page, /^Not applicable, /);
       await scrollToTop(getButton(page, /^Not applicable, /));
       await capture('risk-read-only-not-applicable');
-    },
-  },
-  {
-    name: 'loading and error',
-    async run({ page, capture, setFaults }) {
-      await openStep(page, SAMPLE_CARDS.draftJsa, 'Method statement');
-      await setFaults(['slowSql']);
-      await pressButton(page, 'Next: Risk assessment');
-      await capture('risk-loading');
-      await setFaults(['readFailure']);
-      await getButton(page, 'Try again').waitFor();
-      await capture('risk-error');
     },
   },
   {

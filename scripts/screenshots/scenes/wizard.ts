@@ -120,6 +120,8 @@ export const scenes: Scene[] = [
       await capture('wizard-workforce-empty');
       await pressButton(page, 'Next: Competencies');
       await capture('wizard-competencies-empty');
+      await goToStep(page, 'Review & approve');
+      await capture('review-first-document');
       await goToStep(page, 'Permits');
       await capture('wizard-text-empty');
       await pressButton(page, /^Add: A hot work permit/);

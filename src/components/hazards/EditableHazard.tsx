@@ -1,4 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 
 import { AutosaveTextField } from '@/components/autosave/AutosaveTextField';
@@ -6,7 +7,9 @@ import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
 import { SectionLabel } from '@/components/common/SectionLabel';
+import { CollapsibleCard } from '@/components/wizard/form/CollapsibleCard';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { isResidualAboveInitial } from '@/domain/risk';
 import { isBlank } from '@/domain/text';
@@ -22,9 +25,19 @@ import { EditableRiskCard } from './RiskCard';
 
 const RESIDUAL_WARNING = 'The risk after controls is higher than the risk before them. Check both sets of scores.';
 
-function AutosaveAtRiskChips({ binding }: { binding: FieldBinding<string[]> }) {
+/** Starts collapsed when it names someone, so that both scores fit without scrolling. */
+function AtRiskCard({ binding }: { binding: FieldBinding<string[]> }) {
   const { value, commitValue } = useAutosave(binding);
-  return <AtRiskChips values={value} onChange={commitValue} />;
+  return (
+    <CollapsibleCard
+      title="Who is at risk"
+      summary={value.join(', ') || 'Nobody chosen'}
+      leading={<IconTile icon={Users} tone="neutral" />}
+      initiallyOpen={value.length === 0}
+    >
+      <AtRiskChips values={value} onChange={commitValue} />
+    </CollapsibleCard>
+  );
 }
 
 function SuggestionNotice({ binding }: { binding: FieldBinding<boolean> }) {
@@ -55,8 +68,7 @@ export function EditableHazard({ hazard, details, editor }: HazardViewProps) {
   return (
     <>
       <HazardDescriptionCard hazard={hazard} editor={editor} />
-      <SectionLabel>Who is at risk</SectionLabel>
-      <AutosaveAtRiskChips binding={editor.bindHazardField(hazard, 'atRisk')} />
+      <AtRiskCard binding={editor.bindHazardField(hazard, 'atRisk')} />
       <EditableRiskCard
         stage="before controls"
         likelihoodBinding={editor.bindHazardField(hazard, 'likelihood')}

@@ -44,9 +44,11 @@ export function RiskCard({ stage, likelihood, severity, children }: RiskCardProp
           <View aria-live="polite">
             <RiskBadge rating={calculateRiskRating(likelihood, severity)} />
           </View>
-          <AppText variant="caption" color="textSecondary">
-            {children ? 'Likelihood × severity' : scoreText}
-          </AppText>
+          {!children && (
+            <AppText variant="caption" color="textSecondary">
+              {scoreText}
+            </AppText>
+          )}
         </View>
         <RiskMatrix likelihood={likelihood} severity={severity} />
       </View>

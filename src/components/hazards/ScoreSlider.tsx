@@ -26,6 +26,7 @@ export function ScoreSlider({ label, accessibilityLabel, scoreLabels, score, onC
   const styles = useStyles();
   const { colors } = useTheme();
   const { haptics } = useDeviceServices();
+  const formatScore = (value: RiskScore) => `${value} ${scoreLabels[value]}`;
 
   function selectScore(value: number): void {
     const selectedScore = RISK_SCORES.find((candidate) => candidate === Math.round(value));
@@ -41,10 +42,10 @@ export function ScoreSlider({ label, accessibilityLabel, scoreLabels, score, onC
           {label}
         </AppText>
         <AppText
-          variant={score === null ? 'body' : 'bodyStrong'}
+          variant={score === null ? 'caption' : 'bodyStrong'}
           color={score === null ? 'textSecondary' : 'textPrimary'}
         >
-          {score === null ? 'Not set' : `${score} ${scoreLabels[score]}`}
+          {score === null ? `${formatScore(MIN_SCORE)} to ${formatScore(MAX_SCORE)}` : formatScore(score)}
         </AppText>
       </View>
       <Slider
@@ -68,7 +69,7 @@ export function ScoreSlider({ label, accessibilityLabel, scoreLabels, score, onC
           <Touchable
             key={option}
             role="radio"
-            aria-label={`${accessibilityLabel}: ${option} ${scoreLabels[option]}`}
+            aria-label={`${accessibilityLabel}: ${formatScore(option)}`}
             aria-checked={option === score}
             onPress={() => selectScore(option)}
             style={styles.target}
@@ -91,13 +92,14 @@ export function ScoreSlider({ label, accessibilityLabel, scoreLabels, score, onC
 
 const NUMBER_WIDTH = 40;
 
-const useStyles = createThemedStyles(({ colors, radius, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, typography }) => ({
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    minHeight: typography.bodyStrong.lineHeight,
   },
   slider: { height: 36, marginHorizontal: NUMBER_WIDTH / 2 - THUMB_INSET },
   scores: {

@@ -25,7 +25,6 @@ export function FurtherActionsCard({ hazard, editor }: Omit<HazardViewProps, 'de
       title="Further actions"
       summary={actionCount === 0 ? 'None' : `${formatCount(actionCount, 'action')} · ${status}`}
       leading={<IconTile icon={Flag} tone="neutral" />}
-      fieldKeys={[]}
       initiallyOpen={actionCount > 0}
     >
       <AutosaveTextField
@@ -56,7 +55,6 @@ export function ControlTypesCard({ hazard, editor }: Omit<HazardViewProps, 'deta
       title="Control types"
       summary={hazard.controlTypes.map((type) => CONTROL_TYPE_LABELS[type]).join(', ') || 'None chosen'}
       leading={<IconTile icon={Layers} tone="neutral" />}
-      fieldKeys={[]}
     >
       <AutosaveChipGroup binding={editor.bindHazardField(hazard, 'controlTypes')} labels={CONTROL_TYPE_LABELS} />
     </CollapsibleCard>
@@ -75,7 +73,6 @@ export function StepLinksCard({ hazard, details, editor }: HazardViewProps) {
       title="Method steps"
       summary={linkCount === 0 ? 'Not linked' : `Linked to ${formatCount(linkCount, 'step')}`}
       leading={<IconTile icon={ListOrdered} tone="neutral" />}
-      fieldKeys={[]}
       padded={rows.length === 0}
     >
       {rows.length === 0 && (

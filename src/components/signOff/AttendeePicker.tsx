@@ -54,6 +54,7 @@ export function AttendeePicker({ onClosed }: AttendeePickerProps) {
         ListHeaderComponent={
           <SearchField value={query} onChangeText={setQuery} placeholder="Search name, trade or employer" />
         }
+        contentContainerStyle={styles.list}
         ListHeaderComponentStyle={styles.search}
         ListEmptyComponent={
           <QueryView query={workers} padded={false}>
@@ -88,6 +89,7 @@ export function AttendeePicker({ onClosed }: AttendeePickerProps) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
+  list: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   search: { marginBottom: spacing.sm },
   row: { marginHorizontal: -spacing.lg },
 }));

@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import Eraser from 'lucide-react-native/icons/eraser';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -40,15 +38,8 @@ export function SignatureCapture({ title, reference, signerName, statement, onSa
       header={<NavigationHeader title={title} subtitle={reference} onBack={onBack} />}
       footer={
         <ActionBar>
-          <Button label="Clear" icon={Eraser} variant="secondary" disabled={path === ''} onPress={() => setPath('')} />
-          <Button
-            label="Save signature"
-            icon={Check}
-            fill
-            disabled={path === ''}
-            loading={save.isRunning}
-            onPress={save.run}
-          />
+          <Button label="Clear" variant="secondary" disabled={path === ''} onPress={() => setPath('')} />
+          <Button label="Save signature" fill disabled={path === ''} loading={save.isRunning} onPress={save.run} />
         </ActionBar>
       }
     >

@@ -39,6 +39,7 @@ export function SignatureImage({ path, signerName, width = 88 }: SignatureImageP
 
 const useStyles = createThemedStyles(({ colors, radius }) => ({
   paper: {
+    alignSelf: 'center',
     aspectRatio: SIGNATURE_VIEW_BOX.width / SIGNATURE_VIEW_BOX.height,
     borderRadius: radius.badge,
     borderWidth: 1,

@@ -2,7 +2,8 @@ import { useRef, useState, type Dispatch, type SetStateAction } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { extendStroke, startStroke, type Point } from '@/domain/signatureStrokes';
+import type { Point } from '@/domain/geometry';
+import { extendStroke, startStroke } from '@/domain/signatureStrokes';
 import { SIGNATURE_VIEW_BOX } from '@/domain/signOff';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 

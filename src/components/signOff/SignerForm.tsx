@@ -51,9 +51,11 @@ export function SignerForm({ details, editor, role, targetFieldKey }: SignerForm
         <AppText role="heading" variant="heading">
           {label}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {role === 'author' ? 'Optional' : 'Name needed to approve'}
-        </AppText>
+        {!isNamed && (
+          <AppText variant="caption" color="textSecondary">
+            {role === 'author' ? 'Optional' : 'Name needed to approve'}
+          </AppText>
+        )}
       </View>
       <FieldRow>
         <AutosaveTextField

@@ -28,7 +28,7 @@ export function useMarkRest(documentId: string, category?: HazardCategory): Acti
       category !== undefined ||
       (await confirm({
         title: `Mark ${countLabel} N/A?`,
-        message: 'This records that nothing still unanswered applies to this job. You can change any answer later.',
+        message: 'You confirm that none of them applies to this job. You can change any answer later.',
         confirmLabel: 'Mark N/A',
       }));
     if (!isConfirmed) return;

@@ -96,6 +96,7 @@ describe('fields', () => {
   test('adds the author’s own group to those at risk', async () => {
     const draft = await openEditor({ atRisk: ['Operatives'] });
 
+    await press('Who is at risk, Operatives');
     await press('Add others at risk');
     await typeText('People at risk', 'Pupils');
     await press('Add');

@@ -15,7 +15,7 @@ interface CollapsibleCardProps {
   summary: string;
   leading: ReactNode;
   /** The card starts open when the form's target is one of these. */
-  fieldKeys: readonly string[];
+  fieldKeys?: readonly string[];
   initiallyOpen?: boolean;
   /** False for rows, which have their own padding. */
   padded?: boolean;
@@ -23,7 +23,7 @@ interface CollapsibleCardProps {
 }
 
 export function CollapsibleCard(props: CollapsibleCardProps) {
-  const { title, summary, leading, fieldKeys, initiallyOpen = false, padded = true, children } = props;
+  const { title, summary, leading, fieldKeys = [], initiallyOpen = false, padded = true, children } = props;
   const styles = useStyles();
   const targetFieldKey = useTargetFieldKey();
   const [isOpen, setIsOpen] = useState(initiallyOpen || fieldKeys.some((fieldKey) => fieldKey === targetFieldKey));

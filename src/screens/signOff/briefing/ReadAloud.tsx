@@ -49,7 +49,7 @@ export function ReadAloud({ topic, topicIndex, topicCount, onSelectIndex, onLeav
           {topicIndex > 0 && <Button label="Back" variant="secondary" onPress={() => onSelectIndex(topicIndex - 1)} />}
           <Button
             label={isLastTopic ? 'Collect signatures' : 'Next'}
-            icon={ArrowRight}
+            icon={isLastTopic ? undefined : ArrowRight}
             iconPosition="right"
             fill
             onPress={() => onSelectIndex(topicIndex + 1)}

@@ -18,7 +18,7 @@ export function ReviewFooter({ details, goToTarget }: StepProps) {
   return (
     <>
       <ActionBar>
-        {status === 'Draft' && <Button label="Submit for review" variant="secondary" onPress={submit.run} />}
+        {status === 'Draft' && <Button label="Submit for review" variant="secondary" fill onPress={submit.run} />}
         {status === 'InReview' && <Button label="Return" variant="secondary" onPress={returnDraft.run} />}
         {isIssued(status) ? (
           <>
@@ -26,7 +26,7 @@ export function ReviewFooter({ details, goToTarget }: StepProps) {
             <Button label="Share PDF" icon={Share2} fill onPress={sharePdf.run} />
           </>
         ) : (
-          <Button label="Approve" icon={BadgeCheck} fill onPress={startApproval.run} />
+          <Button label="Approve" fill onPress={startApproval.run} />
         )}
       </ActionBar>
       {sheet && (

@@ -8,13 +8,11 @@ import { AppText } from '@/components/common/AppText';
 import { ListCard } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/DetailRow';
 import { Icon } from '@/components/common/Icon';
-import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { QueryView } from '@/components/common/QueryView';
 import { ScreenList } from '@/components/common/ScreenList';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Touchable } from '@/components/common/Touchable';
-import { HAZARD_CATEGORY_ICONS } from '@/components/hazards/categoryIcons';
 import { getHazardAccessibilityLabel, HazardBadges } from '@/components/hazards/HazardBadges';
 import { HazardListCell } from '@/components/hazards/HazardListCell';
 import { groupHazardsByCategory } from '@/domain/hazardList';
@@ -28,7 +26,6 @@ function ApplicableHazardRow({ hazard, onPress }: { hazard: HazardEntry; onPress
   const styles = useStyles();
   return (
     <Touchable aria-label={getHazardAccessibilityLabel(hazard)} onPress={onPress} style={styles.row}>
-      <IconTile icon={HAZARD_CATEGORY_ICONS[hazard.category]} />
       <View style={styles.rowBody}>
         <AppText variant="bodyMedium">{hazard.title}</AppText>
         <HazardBadges hazard={hazard} />
