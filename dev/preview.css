@@ -49,3 +49,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* On a phone, a drag on a sheet's header selects no text. */
+[role='dialog'] :has(> * > [role='heading']) {
+  user-select: none;
+}

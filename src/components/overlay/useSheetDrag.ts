@@ -25,6 +25,7 @@ export function useSheetDrag(visible: boolean, onClose: () => void) {
 
   const responderProps: ViewProps = {
     onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => false,
     onResponderGrant({ nativeEvent }) {
       startYRef.current = nativeEvent.pageY;
       setIsDragging(true);
