@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
+import { addCalendarDays, type CalendarDate } from '@/domain/dates';
 import { RuleError } from '@/domain/errors';
-import type { EvidenceItem } from '@/domain/workforce';
+import { EXPIRY_WARNING_DAYS, type EvidenceItem } from '@/domain/workforce';
 
 import { selectValues } from './expressions';
 import type { Database } from './schema';
@@ -25,4 +26,22 @@ export function listEvidence(database: Database, workerIds: readonly string[]): 
     .orderBy('expiresOn', (order) => order.asc().nullsLast())
     .orderBy(sql`title COLLATE NOCASE`)
     .execute();
+}
+
+interface EvidenceCounts {
+  expiredCount: number;
+  expiringCount: number;
+}
+
+/** Counts the evidence of workers who are not archived. */
+export function countEvidenceDue(database: Database, today: CalendarDate): Promise<EvidenceCounts> {
+  return database
+    .selectFrom('evidenceItems')
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere('expiresOn', '<', today).as('expiredCount'),
+      fn.countAll<number>().filterWhere('expiresOn', '>=', today).as('expiringCount'),
+    ])
+    .where('expiresOn', '<=', addCalendarDays(today, EXPIRY_WARNING_DAYS))
+    .where('workerId', 'not in', database.selectFrom('workers').select('id').where('archived', '=', true))
+    .executeTakeFirstOrThrow();
 }

@@ -1,6 +1,7 @@
 import { RuleError } from './errors';
 import { FILE_EXTENSIONS, formatFileSize, type StoredFile } from './files';
 import type { FileType } from './fileSignatures';
+import type { Size } from './geometry';
 
 const MAX_FILE_SIZE_BYTES = 25 * 1024 * 1024;
 
@@ -37,7 +38,7 @@ export function assertImageType(fileType: FileType): asserts fileType is ImageTy
 }
 
 /** Returns the width at which an image has at most `maxPixelCount` pixels. Never enlarges. */
-export function calculateScaledWidth(size: { width: number; height: number }, maxPixelCount: number): number {
+export function calculateScaledWidth(size: Size, maxPixelCount: number): number {
   const scale = Math.min(1, Math.sqrt(maxPixelCount / (size.width * size.height)));
   return Math.max(1, Math.floor(size.width * scale));
 }

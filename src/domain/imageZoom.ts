@@ -1,15 +1,8 @@
+import { clampValue, getDistance, getMidpoint, type Point, type Size } from './geometry';
+
+// Each Point is relative to the centre of the viewport.
+
 export const MAX_ZOOM_SCALE = 6;
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-/** Relative to the centre of the viewport. */
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** `scale` is 1 when the whole image fits the viewport. `x` and `y` locate the centre of the image. */
 export interface Zoom extends Point {
@@ -22,10 +15,6 @@ export interface ZoomLayout {
   viewport: Size;
   /** The image's size at scale 1. */
   fittedSize: Size;
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 export function calculateFittedSize(image: Size, viewport: Size): Size {
@@ -51,12 +40,4 @@ export function applyTouchMove(zoom: Zoom, layout: ZoomLayout, previous: Point[]
   if (!previousSecond || !second) return transformZoom(zoom, layout, previousFirst, first, 1);
   const factor = getDistance(first, second) / Math.max(1, getDistance(previousFirst, previousSecond));
   return transformZoom(zoom, layout, getMidpoint(previousFirst, previousSecond), getMidpoint(first, second), factor);
-}
-
-export function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
-function getMidpoint(first: Point, second: Point): Point {
-  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
 }

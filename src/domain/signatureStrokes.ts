@@ -1,12 +1,8 @@
+import { clampValue, type Point } from './geometry';
 import { SIGNATURE_VIEW_BOX } from './signOff';
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
 function clampCoordinate(value: number, maximum: number): number {
-  return Math.round(Math.min(Math.max(value, 0), maximum));
+  return Math.round(clampValue(value, 0, maximum));
 }
 
 /** Converts `point` on a pad that is `padWidth` wide to path coordinates within `SIGNATURE_VIEW_BOX`. */

@@ -2,6 +2,7 @@ import { NavigationContainer, type InitialState } from '@react-navigation/native
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
+import { parseInterruptedForm } from '@/domain/workforceForms';
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';
 import { useSaveQueue } from '@/hooks/useSaveQueue';
 import { AttachmentsScreen } from '@/screens/attachments/AttachmentsScreen';
@@ -25,7 +26,6 @@ import { SignatureScreen } from '@/screens/signOff/SignatureScreen';
 import { SubstanceEditorScreen } from '@/screens/wizard/SubstanceEditorScreen';
 import { WizardScreen } from '@/screens/wizard/WizardScreen';
 import { EvidenceFormScreen } from '@/screens/workforce/EvidenceFormScreen';
-import { getInterruptedEvidenceRoute } from '@/screens/workforce/interruptedEvidenceForm';
 import { WorkerDetailScreen } from '@/screens/workforce/WorkerDetailScreen';
 import { WorkerFormScreen } from '@/screens/workforce/WorkerFormScreen';
 import { useReducedMotion } from '@/theme/useReducedMotion';
@@ -44,7 +44,7 @@ const SLIDER_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 /** Reopens the evidence form when Android ended the process while the camera was open. */
 function getInitialState(interruptedForm: string | null): InitialState | undefined {
-  const params = getInterruptedEvidenceRoute(interruptedForm);
+  const params = parseInterruptedForm(interruptedForm)?.params;
   if (!params) return undefined;
   return {
     routes: [

@@ -1,14 +1,8 @@
+import type { Size } from '@/domain/geometry';
 import type { HtmlPrinter, PrintFontWeight, PrintRequest } from '@/platform/printing';
 
 import { prependHeading } from './blocks';
-import {
-  getPrintGeometry,
-  getSheetScale,
-  POINTS_PER_EM,
-  type Orientation,
-  type PrintGeometry,
-  type Size,
-} from './geometry';
+import { getPrintGeometry, getSheetScale, POINTS_PER_EM, type Orientation, type PrintGeometry } from './geometry';
 import { getHazardGroups } from './hazardGroups';
 import { html, type Html, type HtmlValue } from './html';
 import { renderMarker } from './markers';

@@ -3,13 +3,9 @@
 // A print call has one page size, the "sheet". Each region is laid out enlarged to the sheet's height, so that the
 // engine breaks its pages at the right positions, and assembly scales it back onto the paper.
 import type { PaperSize } from '@/domain/company';
+import type { Size } from '@/domain/geometry';
 
 export type Orientation = 'portrait' | 'landscape';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface Box extends Size {
   left: number;

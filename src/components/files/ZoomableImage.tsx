@@ -6,7 +6,8 @@ import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/common/Button';
-import { calculateFittedSize, type Size } from '@/domain/imageZoom';
+import type { Size } from '@/domain/geometry';
+import { calculateFittedSize } from '@/domain/imageZoom';
 import { useZoomGesture } from '@/hooks/files/useZoomGesture';
 import type { RootNavigation } from '@/navigation/types';
 import { DARK_COLORS } from '@/theme/colors';

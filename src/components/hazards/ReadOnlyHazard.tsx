@@ -4,7 +4,7 @@ import { DetailRow } from '@/components/common/DetailRow';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { AutosaveCheckboxRow } from '@/components/wizard/form/AutosaveCheckboxRow';
 import { formatCalendarDate } from '@/domain/dates';
-import { getVisibleSteps } from '@/domain/documents';
+import { getVisibleSteps, isHazardLinked } from '@/domain/documents';
 import { isResidualAboveInitial } from '@/domain/risk';
 import { isBlank } from '@/domain/text';
 import { useCompany } from '@/hooks/useCompany';
@@ -19,7 +19,7 @@ export function ReadOnlyHazard({ hazard, details, editor }: HazardViewProps) {
   const { dateFormat } = useCompany();
   const linkedSteps = getVisibleSteps(details)
     .map((step, index) => ({ ...step, stepNumber: index + 1 }))
-    .filter((step) => details.hazardLinks.some((link) => link.hazardId === hazard.id && link.methodStepId === step.id));
+    .filter((step) => isHazardLinked(details, hazard.id, step.id));
 
   return (
     <>

@@ -1,7 +1,8 @@
 import { Image, Text, View } from 'react-native';
 
+import { formatContactLine } from '@/domain/company';
 import { formatDocumentReference } from '@/domain/documents';
-import { isBlank, joinText, splitLines } from '@/domain/text';
+import { isBlank, joinText } from '@/domain/text';
 import { useImageSource } from '@/hooks/files/useImageSource';
 import { useCompanyBinding } from '@/hooks/settings/useCompanyBinding';
 import { useAutosave } from '@/hooks/useAutosave';
@@ -30,7 +31,7 @@ export function PdfHeaderPreview() {
   const phone = useAutosave(useCompanyBinding('phone')).value;
   const email = useAutosave(useCompanyBinding('email')).value;
   const accentColor = useAutosave(useCompanyBinding('accentColor')).value;
-  const contactLine = joinText([splitLines(address).join(', '), phone, email]);
+  const contactLine = formatContactLine({ address, phone, email });
 
   return (
     <View

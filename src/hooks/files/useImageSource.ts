@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Image } from 'react-native';
 
 import { AppError } from '@/domain/errors';
-import type { Size } from '@/domain/imageZoom';
+import type { Size } from '@/domain/geometry';
 import type { FileStorage } from '@/platform/storage';
 
 import { useDeviceServices } from '../useDeviceServices';

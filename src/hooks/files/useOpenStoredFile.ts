@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useOverlay } from '@/components/overlay/useOverlay';
-import { AppError, isDeviceError } from '@/domain/errors';
+import { AppError } from '@/domain/errors';
 import { isImageMime, type StoredFile } from '@/domain/files';
 import type { RootNavigation } from '@/navigation/types';
 import { resolveStoredPath } from '@/services/files/paths';
@@ -9,6 +9,7 @@ import { shareStoredFiles } from '@/services/share/shareStoredFiles';
 
 import { useAction } from '../useAction';
 import { useDeviceServices } from '../useDeviceServices';
+import { useFileViewer } from './useFileViewer';
 
 type TitledFile = StoredFile & { title: string };
 
@@ -22,11 +23,8 @@ export function useOpenStoredFile(): (file: TitledFile) => void {
   const deviceServices = useDeviceServices();
   const navigation = useNavigation<RootNavigation>();
   const { confirm } = useOverlay();
-  const { fileStorage, fileViewer } = deviceServices;
-
-  async function offerSharing(file: TitledFile, notice: { title: string; message: string }): Promise<void> {
-    if (await confirm({ ...notice, confirmLabel: 'Share' })) await shareStoredFiles(deviceServices, [file]);
-  }
+  const openInViewer = useFileViewer();
+  const { fileStorage } = deviceServices;
 
   return useAction('Could not open the file', async (file: TitledFile) => {
     const { filePath, mime, title } = file;
@@ -38,12 +36,8 @@ export function useOpenStoredFile(): (file: TitledFile) => void {
       );
     }
     if (isImageMime(mime)) return navigation.navigate('ImagePreview', { path, title });
-    if (mime === 'application/zip') return offerSharing(file, ZIP_NOTICE);
-    try {
-      await fileViewer.openFile({ path, mime, title });
-    } catch (error) {
-      if (!isDeviceError(error, 'NoViewer')) throw error;
-      await offerSharing(file, { title: 'No PDF viewer', message: error.userMessage });
-    }
+    const shareFile = () => shareStoredFiles(deviceServices, [file]);
+    if (mime === 'application/pdf') return openInViewer({ path, mime, title }, shareFile);
+    if (await confirm({ ...ZIP_NOTICE, confirmLabel: 'Share' })) await shareFile();
   }).run;
 }

@@ -1,15 +1,8 @@
 import { useRef, useState } from 'react';
 import { Animated, type GestureResponderEvent, type ViewProps } from 'react-native';
 
-import {
-  applyTouchMove,
-  FITTED_ZOOM,
-  getDistance,
-  transformZoom,
-  type Point,
-  type Zoom,
-  type ZoomLayout,
-} from '@/domain/imageZoom';
+import { getDistance, type Point } from '@/domain/geometry';
+import { applyTouchMove, FITTED_ZOOM, transformZoom, type Zoom, type ZoomLayout } from '@/domain/imageZoom';
 import { useReducedMotion } from '@/theme/useReducedMotion';
 import { useTheme } from '@/theme/useTheme';
 

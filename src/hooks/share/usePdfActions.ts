@@ -5,9 +5,9 @@ import { createElement } from 'react';
 
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { PdfSummary } from '@/components/share/PdfSummary';
-import { isDeviceError } from '@/domain/errors';
 import { exportDocumentPdf, type ExportedPdf } from '@/services/share/exportDocumentPdf';
 
+import { useFileViewer } from '../files/useFileViewer';
 import { useAction, type Action } from '../useAction';
 import { useServiceContext } from '../useServiceContext';
 import { useRunExport } from './useRunExport';
@@ -32,7 +32,8 @@ interface PdfActions {
 /** Each action generates a new PDF that includes pending edits. */
 export function usePdfActions(documentId: string): PdfActions {
   const context = useServiceContext();
-  const { confirm, selectOption, showToast } = useOverlay();
+  const { selectOption, showToast } = useOverlay();
+  const openInViewer = useFileViewer();
   const runExport = useRunExport();
 
   async function shareFile({ path, mime, expiryWarning }: ExportedPdf): Promise<void> {
@@ -40,14 +41,8 @@ export function usePdfActions(documentId: string): PdfActions {
     await context.shareSheet.shareFiles([{ path, mime }]);
   }
 
-  async function viewFile(pdf: ExportedPdf): Promise<void> {
-    try {
-      await context.fileViewer.openFile({ path: pdf.path, mime: pdf.mime, title: pdf.fileName });
-    } catch (error) {
-      if (!isDeviceError(error, 'NoViewer')) throw error;
-      const shouldShare = await confirm({ title: 'No PDF viewer', message: error.userMessage, confirmLabel: 'Share' });
-      if (shouldShare) await shareFile(pdf);
-    }
+  function viewFile(pdf: ExportedPdf): Promise<void> {
+    return openInViewer({ path: pdf.path, mime: pdf.mime, title: pdf.fileName }, () => shareFile(pdf));
   }
 
   async function saveFile(pdf: ExportedPdf): Promise<void> {

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { countEvidenceDue } from '@/database/evidenceCounts';
+import { countEvidenceDue } from '@/database/evidence';
 
 import { useServiceContext } from '../useServiceContext';
 import { useToday } from '../useToday';

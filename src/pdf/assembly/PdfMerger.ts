@@ -11,7 +11,8 @@ import {
   PDFPageLeaf,
 } from '@cantoo/pdf-lib';
 
-import type { Size } from '../geometry';
+import type { Size } from '@/domain/geometry';
+
 import { addBookmark } from './bookmarks';
 import { loadPdf, savePdf, type PdfBytes } from './pdfFile';
 

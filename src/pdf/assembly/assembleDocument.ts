@@ -2,8 +2,10 @@
 // are never decoded, so the cost grows with the page count and not with the text.
 import { PDFName, type PDFDocument, type PDFPage, type PDFRef } from '@cantoo/pdf-lib';
 
+import type { Size } from '@/domain/geometry';
+
 import type { OutlineEntry, PrintJob } from '../buildPrintJob';
-import { getContentsRowBox, getSheetScale, type Box, type PageGeometry, type Size } from '../geometry';
+import { getContentsRowBox, getSheetScale, type Box, type PageGeometry } from '../geometry';
 import { addBookmark } from './bookmarks';
 import { findMarkerPages } from './findMarkerPages';
 import { loadPdf, savePdf, setMetadata, type PdfBytes, type PdfMetadata } from './pdfFile';

@@ -14,7 +14,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import type { DocumentDetails } from '@/domain/documents';
-import { formatFileSize } from '@/domain/files';
+import { formatFileSize, sumSizeBytes } from '@/domain/files';
 import { formatCount } from '@/domain/text';
 import { useAddAttachments } from '@/hooks/attachments/useAddAttachments';
 import { useDocumentDetails } from '@/hooks/documents/documentQueries';
@@ -64,7 +64,7 @@ function AttachmentGroups({ details: { document, attachments } }: { details: Doc
   const categories = ATTACHMENT_CATEGORY_OPTIONS.map((option) => option.value).filter(
     (category) => !readOnlyMessage || attachments.some((attachment) => attachment.category === category),
   );
-  const totalSizeBytes = attachments.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+  const totalSizeBytes = sumSizeBytes(attachments);
 
   return (
     <FormScrollView bottomInset={readOnlyMessage !== null}>

@@ -3,13 +3,10 @@ import { generateDocumentPdf } from '@/services/pdf/generateDocumentPdf';
 import { createImage } from '../../pdf/support/fixtures';
 import { createDeviceWithFiles } from '../../pdf/support/printFixture';
 import { buildAttachment, buildCompany, buildContent } from '../../support/builders';
+import { listCacheFiles } from '../../support/deviceState';
 
 function buildPhoto(id) {
   return buildAttachment({ id, category: 'Image', mime: 'image/jpeg', filePath: `files/${id}.jpg` });
-}
-
-function listCachedFiles({ fileStorage }) {
-  return fileStorage.listFilePaths(fileStorage.cacheDirectory);
 }
 
 test('names the file after the reference and title', async () => {
@@ -45,7 +42,7 @@ test('leaves only the result in the cache', async () => {
 
   const file = await generateDocumentPdf(device, content, buildCompany({ logoPath: 'files/logo.jpg' }));
 
-  expect(await listCachedFiles(device)).toEqual([expect.stringContaining(file.fileName)]);
+  expect(await listCacheFiles(device)).toEqual([expect.stringContaining(file.fileName)]);
 });
 
 test('omits a missing logo', async () => {
@@ -87,7 +84,7 @@ test.each(['Preparing the document', 'Laying out the pages', 'Numbering the page
 
     await expect(generateDocumentPdf(device, buildContent(), buildCompany(), options)).rejects.toThrow('aborted');
 
-    expect(await listCachedFiles(device)).toEqual([]);
+    expect(await listCacheFiles(device)).toEqual([]);
   },
 );
 
@@ -98,5 +95,5 @@ test('leaves no partial file when the disk fills', async () => {
   const result = generateDocumentPdf(device, buildContent(), buildCompany(), { onProgress });
 
   await expect(result).rejects.toMatchObject({ code: 'DiskFull' });
-  expect(await listCachedFiles(device)).toEqual([]);
+  expect(await listCacheFiles(device)).toEqual([]);
 });

@@ -1,8 +1,7 @@
 import { ListCard } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/DetailRow';
+import { TEXT_FIELD_LABELS, type TextFieldKey } from '@/domain/documentFields';
 import type { SafetyDocument } from '@/domain/documents';
-
-import { TEXT_FIELD_TABLE, type TextFieldKey } from './textFieldTable';
 
 interface DocumentTextCardProps {
   document: SafetyDocument;
@@ -14,7 +13,7 @@ export function DocumentTextCard({ document, fieldKeys }: DocumentTextCardProps)
   return (
     <ListCard>
       {fieldKeys.map((fieldKey) => (
-        <DetailRow key={fieldKey} label={TEXT_FIELD_TABLE[fieldKey].label} value={document[fieldKey].trim()} />
+        <DetailRow key={fieldKey} label={TEXT_FIELD_LABELS[fieldKey]} value={document[fieldKey].trim()} />
       ))}
     </ListCard>
   );

@@ -2,11 +2,12 @@ import { createRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { AutosaveTextField } from '@/components/autosave/AutosaveTextField';
+import { TEXT_FIELD_LABELS, type TextFieldKey } from '@/domain/documentFields';
 import type { SafetyDocument } from '@/domain/documents';
 import type { DocumentEditor } from '@/hooks/documents/useDocumentEditor';
 
 import { FieldAnchor } from './StepForm';
-import { TEXT_FIELD_TABLE, type TextFieldKey } from './textFieldTable';
+import { TEXT_FIELD_TABLE } from './textFieldTable';
 
 interface DocumentTextFieldsProps {
   document: SafetyDocument;
@@ -32,6 +33,7 @@ export function DocumentTextFields({ document, editor, fieldKeys }: DocumentText
       <AutosaveTextField
         ref={inputRefs[index]}
         binding={editor.bindField(document, fieldKey)}
+        label={TEXT_FIELD_LABELS[fieldKey]}
         {...TEXT_FIELD_TABLE[fieldKey]}
         {...getReturnKeyProps(fieldKey, index)}
       />

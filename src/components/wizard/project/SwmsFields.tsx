@@ -7,6 +7,7 @@ import { CheckboxRow } from '@/components/common/Checkbox';
 import { IconTile } from '@/components/common/IconTile';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { getKeys, toggleItem } from '@/domain/collections';
+import { SWMS_FIELD_KEYS } from '@/domain/documentFields';
 import type { SafetyDocument } from '@/domain/documents';
 import { HIGH_RISK_WORK_LABELS } from '@/domain/swms';
 import { isBlank } from '@/domain/text';
@@ -19,21 +20,13 @@ import { DocumentTextFields } from '../form/DocumentTextFields';
 import { FieldAnchor } from '../form/StepForm';
 import { ContractorDateField } from './ContractorDateField';
 
-export const MONITORING_FIELD_KEYS = [
-  'complianceOwner',
-  'complianceMethod',
-  'controlReviewOwner',
-  'controlReviewMethod',
-  'workersConsulted',
-] as const;
-
 interface SwmsFieldsProps {
   document: SafetyDocument;
   editor: DocumentEditor;
 }
 
 export function SwmsFields({ document, editor }: SwmsFieldsProps) {
-  const answerCount = MONITORING_FIELD_KEYS.filter((fieldKey) => !isBlank(document[fieldKey])).length;
+  const answerCount = SWMS_FIELD_KEYS.filter((fieldKey) => !isBlank(document[fieldKey])).length;
   return (
     <>
       <SectionLabel>For an SWMS</SectionLabel>
@@ -42,11 +35,11 @@ export function SwmsFields({ document, editor }: SwmsFieldsProps) {
       </FieldAnchor>
       <CollapsibleCard
         title="Monitoring and consultation"
-        summary={`${answerCount} of ${MONITORING_FIELD_KEYS.length} answered`}
+        summary={`${answerCount} of ${SWMS_FIELD_KEYS.length} answered`}
         leading={<IconTile icon={ClipboardCheck} />}
-        fieldKeys={MONITORING_FIELD_KEYS}
+        fieldKeys={SWMS_FIELD_KEYS}
       >
-        <DocumentTextFields document={document} editor={editor} fieldKeys={MONITORING_FIELD_KEYS} />
+        <DocumentTextFields document={document} editor={editor} fieldKeys={SWMS_FIELD_KEYS} />
       </CollapsibleCard>
       <ContractorDateField document={document} editor={editor} />
     </>

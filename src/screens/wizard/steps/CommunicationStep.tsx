@@ -16,7 +16,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { AttendeePicker } from '@/components/signOff/AttendeePicker';
 import { BriefingRow } from '@/components/signOff/BriefingRow';
 import { BriefingSheet, type BriefingSubject } from '@/components/signOff/BriefingSheet';
-import { canEditBriefings, getDefaultBriefer, type Attendee } from '@/domain/briefings';
+import { canEditBriefings, getDefaultBriefer, getUnlistedCrew, type Attendee } from '@/domain/briefings';
 import { useToday } from '@/hooks/useToday';
 import type { RootNavigation } from '@/navigation/types';
 
@@ -35,7 +35,7 @@ export function CommunicationStep({ details }: StepProps) {
   const [isPicking, setIsPicking] = useState(false);
   const [subject, setSubject] = useState<BriefingSubject | null>(null);
   const isEditable = canEditBriefings(document.status);
-  const unlistedCrew = crew.filter((member) => !briefings.some((row) => row.workerId === member.id));
+  const unlistedCrew = getUnlistedCrew(details);
 
   function recordAttendees(attendees: Attendee[]): void {
     setSubject({ attendees, values: { briefedOn: today, briefedBy: getDefaultBriefer(details), acknowledged: false } });

@@ -7,18 +7,18 @@ import { DocumentTextFields } from '@/components/wizard/form/DocumentTextFields'
 import { StepForm } from '@/components/wizard/form/StepForm';
 import { SectionCard } from '@/components/wizard/sections/SectionCard';
 import { SECTION_TEXT_FIELD_KEY, SectionEditor } from '@/components/wizard/sections/SectionEditor';
+import { EMERGENCY_CONTACT_FIELD_KEYS, EMERGENCY_FIELD_KEYS } from '@/domain/documentFields';
 import { isBlank } from '@/domain/text';
 
 import type { StepProps } from '../stepProps';
 
-const SITE_FIELD_KEYS = ['emergencyNumber', 'firstAider', 'assemblyPoint', 'nearestHospital'] as const;
 const RESCUE_FIELD_KEYS = ['rescuePlan'] as const;
 
 export function EmergencyStep({ details: { document, sections }, editor, targetFieldKey }: StepProps) {
   return (
     <StepForm targetFieldKey={targetFieldKey === 'emergency' ? SECTION_TEXT_FIELD_KEY : targetFieldKey}>
       <SectionEditor section={sections.emergency} editor={editor} textLabel="Emergency procedure">
-        <DocumentTextFields document={document} editor={editor} fieldKeys={SITE_FIELD_KEYS} />
+        <DocumentTextFields document={document} editor={editor} fieldKeys={EMERGENCY_CONTACT_FIELD_KEYS} />
         <CollapsibleCard
           title="Rescue"
           summary="For height, confined spaces or water"
@@ -37,9 +37,7 @@ export function ReadOnlyEmergencyStep({ details: { document, sections } }: StepP
   return (
     <StepForm>
       <SectionCard section={sections.emergency} />
-      {!sections.emergency.notApplicable && (
-        <DocumentTextCard document={document} fieldKeys={[...SITE_FIELD_KEYS, ...RESCUE_FIELD_KEYS]} />
-      )}
+      {!sections.emergency.notApplicable && <DocumentTextCard document={document} fieldKeys={EMERGENCY_FIELD_KEYS} />}
     </StepForm>
   );
 }

@@ -5,11 +5,11 @@ import { DocumentTextCard } from '@/components/wizard/form/DocumentTextCard';
 import { StepForm } from '@/components/wizard/form/StepForm';
 import { CONTRACTOR_DATE_LABEL, ContractorDateField } from '@/components/wizard/project/ContractorDateField';
 import { JOB_FIELD_KEYS, OPTIONAL_JOB_FIELD_KEYS, ProjectFields } from '@/components/wizard/project/ProjectFields';
-import { MONITORING_FIELD_KEYS, SwmsFields } from '@/components/wizard/project/SwmsFields';
+import { SwmsFields } from '@/components/wizard/project/SwmsFields';
 import { formatCalendarDate, type CalendarDate } from '@/domain/dates';
-import { DOCUMENT_TYPE_LABELS, type SafetyDocument } from '@/domain/documents';
-import { HIGH_RISK_WORK_LABELS } from '@/domain/swms';
-import { joinText } from '@/domain/text';
+import { SWMS_FIELD_KEYS } from '@/domain/documentFields';
+import { DOCUMENT_TYPE_LABELS } from '@/domain/documents';
+import { describeHighRiskWork } from '@/domain/swms';
 import { useCompany } from '@/hooks/useCompany';
 
 import type { StepProps } from '../stepProps';
@@ -21,12 +21,6 @@ export function ProjectStep({ details: { document }, editor, targetFieldKey }: S
       {document.type === 'SWMS' && <SwmsFields document={document} editor={editor} />}
     </StepForm>
   );
-}
-
-function describeHighRiskWork({ highRiskWork, highRiskWorkOther }: SafetyDocument): string {
-  return highRiskWork
-    .map((workKey) => joinText([HIGH_RISK_WORK_LABELS[workKey], workKey === 'other' && highRiskWorkOther], ': '))
-    .join('\n');
 }
 
 export function ReadOnlyProjectStep({ details: { document }, editor, targetFieldKey }: StepProps) {
@@ -58,7 +52,7 @@ export function ReadOnlyProjectStep({ details: { document }, editor, targetField
               emptyText="None ticked"
             />
           </ListCard>
-          <DocumentTextCard document={document} fieldKeys={MONITORING_FIELD_KEYS} />
+          <DocumentTextCard document={document} fieldKeys={SWMS_FIELD_KEYS} />
         </>
       )}
     </StepForm>
