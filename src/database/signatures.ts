@@ -1,10 +1,15 @@
-import { SIGN_OFF_ROLES, type SignOffRole } from '@/domain/signOff';
+import { getKeys } from '@/domain/collections';
+import { SIGN_OFF_ROLES } from '@/domain/signOff';
 
 import { updateDocumentRow } from './documents';
 import type { Database } from './schema';
 
 /** Also clears the date of each role that had signed, so that a later approval cannot carry an earlier date. */
-export async function deleteSignatures(database: Database, documentId: string, roles: SignOffRole[]): Promise<void> {
+export async function deleteSignatures(
+  database: Database,
+  documentId: string,
+  roles = getKeys(SIGN_OFF_ROLES),
+): Promise<void> {
   const deletedRows = await database
     .deleteFrom('signatures')
     .where('documentId', '=', documentId)

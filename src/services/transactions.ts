@@ -2,9 +2,7 @@ import { markUnexportedWrite } from '@/database/appState';
 import { getDocument, updateDocumentRow } from '@/database/documents';
 import type { Database } from '@/database/schema';
 import { deleteSignatures } from '@/database/signatures';
-import { getKeys } from '@/domain/collections';
 import { assertStatus } from '@/domain/documents';
-import { SIGN_OFF_ROLES } from '@/domain/signOff';
 
 import { getTimestamp, type ServiceContext } from './context';
 
@@ -42,7 +40,7 @@ export function editContent<Result>(
   return writeDocument(context, documentId, async (transaction) => {
     assertStatus(await getDocument(transaction, documentId), ['Draft']);
     const result = await operation(transaction);
-    await deleteSignatures(transaction, documentId, getKeys(SIGN_OFF_ROLES));
+    await deleteSignatures(transaction, documentId);
     return result;
   });
 }

@@ -1,13 +1,17 @@
 import { deleteStaleFiles } from '@/services/files/fileCleanup';
 import { startServices } from '@/services/startServices';
 
-import { listCacheFiles, listDanglingReferences, queryRows, readStoredFiles } from '../support/deviceState';
+import {
+  listCacheFiles,
+  listDanglingReferences,
+  queryRows,
+  readStoredFiles,
+  TWO_DAYS_MS,
+} from '../support/deviceState';
 import { getDocumentedCallCount } from './documentedCounts';
 import { connectServices, instrumentDevice } from './failureInjection';
 import { OPERATIONS } from './operations';
 import { getStateDigest } from './stateDigest';
-
-const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
 
 async function listLeftoverFiles(context) {
   const references = (await queryRows(context, 'SELECT path FROM referencedFiles')).map(({ path }) => path);

@@ -17,7 +17,7 @@ import { deleteEvidence } from '@/services/workforce/editEvidence';
 import { deleteWorker, updateWorker } from '@/services/workforce/editWorkers';
 
 import { exportArchive, importArchive, pickFile } from '../support/backups';
-import { listDanglingReferences, queryRows, readStoredFiles } from '../support/deviceState';
+import { listDanglingReferences, queryRows, readStoredFiles, TWO_DAYS_MS } from '../support/deviceState';
 import { arrangePopulatedDevice } from '../support/populatedDevice';
 import {
   buildJob,
@@ -30,7 +30,6 @@ import {
 
 const SEED = 20270110;
 const RUN_COUNT = 30;
-const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
 
 /** Each command names the table from which it needs a row, and receives `{ context, row, text, model }`. */
 const COMMANDS = {

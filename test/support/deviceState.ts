@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
 
+/** Longer than the age at which startup cleanup removes a file. */
+export const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
+
 export async function queryRows({ database }, statement) {
   return (await sql.raw(statement).execute(database)).rows;
 }

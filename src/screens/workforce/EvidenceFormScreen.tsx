@@ -107,7 +107,7 @@ function EvidenceForm({ title, worker, item, linkDocumentId }: EvidenceFormProps
     const isConfirmed = await confirm({
       title: `Delete “${itemTitle}”?`,
       message:
-        'The record and its file will be deleted, and unlinked from any document that is not yet approved. Approved documents keep their copy.',
+        'The record and its file will be deleted, and unlinked from any document that is not yet approved, which clears its signatures. Approved documents keep their copy.',
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -1,5 +1,6 @@
 import { getEvidence } from '@/database/evidence';
 import { insertRows } from '@/database/insertRows';
+import { deleteSignatures } from '@/database/signatures';
 import type { EvidenceValues } from '@/domain/workforceForms';
 
 import type { ServiceContext } from '../context';
@@ -46,10 +47,18 @@ export async function updateEvidence(context: ServiceContext, evidenceId: string
   await releaseFiles(context, getStoredPaths([previousItem]));
 }
 
-/** Also unlinks the item from documents. An issued version keeps its snapshot and the file. */
+/** Unlinking changes an unapproved document, which loses its signatures. An issued version keeps its snapshot. */
 export async function deleteEvidence(context: ServiceContext, evidenceId: string): Promise<void> {
-  const deletedItems = await writeRecords(context, (transaction) =>
-    transaction.deleteFrom('evidenceItems').where('id', '=', evidenceId).returningAll().execute(),
-  );
+  const deletedItems = await writeRecords(context, async (transaction) => {
+    const unapprovedLinks = await transaction
+      .selectFrom('documentEvidence')
+      .innerJoin('documents', 'documents.id', 'documentId')
+      .select('documentId')
+      .where('evidenceId', '=', evidenceId)
+      .where('status', 'in', ['Draft', 'InReview'])
+      .execute();
+    for (const { documentId } of unapprovedLinks) await deleteSignatures(transaction, documentId);
+    return transaction.deleteFrom('evidenceItems').where('id', '=', evidenceId).returningAll().execute();
+  });
   await releaseFiles(context, getStoredPaths(deletedItems));
 }

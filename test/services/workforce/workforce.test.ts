@@ -2,8 +2,9 @@ import { listEvidence } from '@/database/evidence';
 import { insertRows } from '@/database/insertRows';
 import { listWorkers } from '@/database/workers';
 import { EMPTY_WORKER_VALUES, getEvidenceFormInput } from '@/domain/workforceForms';
-import { approveDocument } from '@/services/documents/changeStatus';
+import { approveDocument, submitForReview } from '@/services/documents/changeStatus';
 import { addCrewMember, linkEvidence, setSupervisor } from '@/services/documents/editCrew';
+import { signDocument } from '@/services/documents/editSignOff';
 import { importFile } from '@/services/files/importFile';
 import { deleteEvidence, updateEvidence } from '@/services/workforce/editEvidence';
 import { createWorker, deleteWorker, updateWorker } from '@/services/workforce/editWorkers';
@@ -17,6 +18,7 @@ import {
   insertEvidence,
   insertWorker,
   readContent,
+  SIGNATURE_PATH,
   startTestServices,
 } from '../../support/services';
 
@@ -87,6 +89,18 @@ test('deleting evidence unlinks it from a Draft', async () => {
   const documentId = await createLinkedDraft(item);
   await deleteEvidence(context, item.id);
   expect((await readContent(context, documentId)).evidence).toEqual([]);
+});
+
+test.each([
+  ['clears', 'a version in review', submitForReview, 0],
+  ['keeps', 'an issued version', approveDocument, 1],
+])('deleting evidence %s the signatures of %s', async (_outcome, _description, changeStatus, expectedCount) => {
+  const item = await insertWorkerEvidence();
+  const documentId = await createLinkedDraft(item);
+  await signDocument(context, documentId, 'reviewer', SIGNATURE_PATH);
+  await changeStatus(context, documentId);
+  await deleteEvidence(context, item.id);
+  expect((await readContent(context, documentId)).signatures).toHaveLength(expectedCount);
 });
 
 describe.each([
