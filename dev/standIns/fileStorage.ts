@@ -1,5 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
-
+import { decodeBase64, encodeBase64 } from '@/domain/base64';
 import { DeviceError } from '@/domain/errors';
 import type { DirectoryEntry, FileStorage } from '@/platform/storage';
 
@@ -102,12 +101,12 @@ export function createFileStorage(backend: FileBackend, sandboxDirectory: string
     },
     async readBase64(path, byteOffset, byteCount) {
       await getFileEntry(path);
-      return fromByteArray(await backend.readBytes(path, byteOffset, byteCount));
+      return encodeBase64(await backend.readBytes(path, byteOffset, byteCount));
     },
     async appendBase64(path, base64) {
       if ((await findEntry(path))?.isDirectory) throw new Error(`EISDIR: path=${path} is a directory`);
       await assertDirectory(getParentPath(path));
-      await appendWithinFreeSpace(path, toByteArray(base64));
+      await appendWithinFreeSpace(path, decodeBase64(base64));
     },
     copyFile: async (sourcePath, targetPath) => createFile(targetPath, await readBytes(sourcePath)),
     async moveFile(sourcePath, targetPath) {

@@ -1,5 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
-
+import { decodeBase64, encodeBase64 } from '@/domain/base64';
 import type { FileStorage } from '@/platform/storage';
 
 /** Bounds the size of each base64 string that crosses the native boundary. */
@@ -11,7 +10,7 @@ export async function readByteRange(
   byteOffset: number,
   byteCount: number,
 ): Promise<Uint8Array> {
-  return toByteArray(await fileStorage.readBase64(path, byteOffset, byteCount));
+  return decodeBase64(await fileStorage.readBase64(path, byteOffset, byteCount));
 }
 
 export async function readFileBytes(fileStorage: FileStorage, path: string): Promise<Uint8Array> {
@@ -24,6 +23,6 @@ export async function readFileBytes(fileStorage: FileStorage, path: string): Pro
 
 export async function appendFileBytes(fileStorage: FileStorage, path: string, bytes: Uint8Array): Promise<void> {
   for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
-    await fileStorage.appendBase64(path, fromByteArray(bytes.subarray(offset, offset + CHUNK_SIZE_BYTES)));
+    await fileStorage.appendBase64(path, encodeBase64(bytes.subarray(offset, offset + CHUNK_SIZE_BYTES)));
   }
 }
