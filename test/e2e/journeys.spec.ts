@@ -1,4 +1,5 @@
 import { drawSignature } from '../../scripts/screenshots/drawSignature';
+import { SAMPLE_CARDS } from '../../scripts/screenshots/pageActions';
 import { readPdf } from '../pdf/support/readPdf';
 import { AppDriver } from './AppDriver';
 import { expect, test } from './fixtures';
@@ -13,8 +14,6 @@ import {
   SECOND_SITE,
   TEMPLATE_HAZARD_COUNT,
 } from './journeys';
-
-const SAMPLE_RAMS = /^Flat roof repair, ACME-0002-v2/;
 
 async function launchApp(page, url = '/') {
   const app = new AppDriver(page);
@@ -42,7 +41,7 @@ async function writeBlankJsa(app) {
 }
 
 async function reviseSampleRams(app) {
-  await app.tapControl(SAMPLE_RAMS);
+  await app.tapControl(SAMPLE_CARDS.approvedRams);
   await app.tapControl('New revision');
   await app.tapControl('Create revision');
   await returnToHome(app);
@@ -94,7 +93,7 @@ test('Duplicate issues the same job with nothing left of the previous site', asy
 
 test('a drawn signature completes the crew briefing', async ({ page }) => {
   const app = await launchApp(page, '/?sample');
-  await app.tapControl(SAMPLE_RAMS);
+  await app.tapControl(SAMPLE_CARDS.approvedRams);
   await app.tapControl(/^Brief the crew\. Still to be briefed/);
   for (const topic of ['job', 'steps', 'hazards', 'PPE']) await test.step(topic, () => app.tapControl('Next'));
   await app.tapControl('Collect signatures');
