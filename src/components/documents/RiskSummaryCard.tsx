@@ -34,7 +34,7 @@ export function RiskSummaryCard({ hazards, onPress }: RiskSummaryCardProps) {
   const title = hazardCount === 0 ? 'No hazards yet' : formatCount(hazardCount, 'hazard');
 
   if (initial.highestRating === null && residual.highestRating === null) {
-    const message = hazardCount === 0 ? 'Mark the hazards that apply to this job.' : 'No risk ratings have been set.';
+    const message = hazardCount === 0 ? 'Mark the ones that apply.' : 'No risk ratings have been set.';
     return (
       <ListCard>
         <ListRow

@@ -229,15 +229,24 @@ describe('versions', () => {
     expect(await screen.findByText('Do not work to this version')).toBeOnTheScreen();
   });
 
-  test('shows the revision note and a re-rated hazard in the comparison', async () => {
+  test('shows a re-rated hazard in the comparison', async () => {
     const { context, revisionId } = await arrangeDocument('Superseded');
     await updateHazard(context, { documentId: revisionId, id: OPEN_EDGE_ID }, { likelihood: 4, severity: 4 });
-    await updateContentFields(context, revisionId, { revisionNote: 'The scaffold has gone.' });
     await openOverview(context, 2);
 
     await press(/Changes since version 1/);
 
     expect(await screen.findByLabelText('Before controls: was Not rated, now 16 High')).toBeOnTheScreen();
+  });
+
+  test('shows the revision note in the comparison', async () => {
+    const { context, revisionId } = await arrangeDocument('Superseded');
+    await updateContentFields(context, revisionId, { revisionNote: 'The scaffold has gone.' });
+    await openOverview(context, 2);
+
+    await press(/Changes since version 1/);
+
+    await screen.findByText('What changed');
     expect(screen.getByText('The scaffold has gone.')).toBeOnTheScreen();
   });
 

@@ -127,12 +127,20 @@ describe('fields', () => {
 });
 
 describe('Next hazard', () => {
-  test('opens the next Applicable hazard, and is absent from the last', async () => {
+  test('opens the next Applicable hazard', async () => {
     await openEditor();
 
     await press('Next hazard');
 
     expect(await screen.findByText(/^Hazard 2 of 2/)).toBeOnTheScreen();
+  });
+
+  test('is absent from the last hazard', async () => {
+    await openEditor();
+
+    await press('Next hazard');
+    await screen.findByText(/^Hazard 2 of 2/);
+
     expect(screen.queryByRole('button', { name: 'Next hazard' })).toBeNull();
   });
 

@@ -117,11 +117,11 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
     minHeight: 84,
     paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
-import { Button } from '@/components/common/Button';
 import { ListCard } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FormScrollView } from '@/components/common/FormScrollView';
@@ -16,6 +14,7 @@ import { SectionLabel } from '@/components/common/SectionLabel';
 import { AttendeePicker } from '@/components/signOff/AttendeePicker';
 import { BriefingRow } from '@/components/signOff/BriefingRow';
 import { BriefingSheet, type BriefingSubject } from '@/components/signOff/BriefingSheet';
+import { AddRow } from '@/components/wizard/form/AddRow';
 import { canEditBriefings, getDefaultBriefer, getUnlistedCrew, type Attendee } from '@/domain/briefings';
 import { useToday } from '@/hooks/useToday';
 import type { RootNavigation } from '@/navigation/types';
@@ -80,18 +79,14 @@ export function CommunicationStep({ details }: StepProps) {
             onPress={isEditable ? () => setSubject({ briefing }) : undefined}
           />
         ))}
+        {isEditable && unlistedCrew.length > 0 && (
+          <AddRow
+            label={unlistedCrew.length === crew.length ? 'Add the whole crew' : 'Add the rest of the crew'}
+            onPress={() => recordAttendees(unlistedCrew)}
+          />
+        )}
+        {isEditable && <AddRow label="Add attendee" onPress={() => setIsPicking(true)} />}
       </ListCard>
-      {isEditable && unlistedCrew.length > 0 && (
-        <Button
-          label={unlistedCrew.length === crew.length ? 'Add the whole crew' : 'Add the rest of the crew'}
-          icon={Users}
-          variant="secondary"
-          onPress={() => recordAttendees(unlistedCrew)}
-        />
-      )}
-      {isEditable && (
-        <Button label="Add attendee" icon={UserPlus} variant="secondary" onPress={() => setIsPicking(true)} />
-      )}
       <AppText variant="caption" color="textSecondary" align="center">
         The PDF also has blank rows for signing on paper.
       </AppText>

@@ -97,6 +97,7 @@ export function RiskList({ documentId, editor, targetFieldKey, goToTarget }: Ris
     if (view.filter === 'Applicable') {
       return (
         <EmptyState
+          compact
           icon={TriangleAlert}
           title="No applicable hazards yet"
           message="Go through the list and mark the ones that apply to this job."
