@@ -3,7 +3,7 @@ import { RuleError } from '@/domain/errors';
 import { normalizeSearchText } from '@/domain/text';
 
 import { matchSearchText } from './expressions';
-import type { Database } from './schema';
+import type { Database, Page } from './schema';
 
 const SUMMARY_COLUMNS = ['id', 'ref', 'type', 'status', 'title', 'projectName', 'reviewDate', 'updatedAt'] as const;
 export type DocumentSummary = Pick<SafetyDocument, (typeof SUMMARY_COLUMNS)[number]>;
@@ -36,11 +36,7 @@ export async function updateDocumentRow(
 }
 
 /** Returns one page, most recently updated first. */
-export function listDocuments(
-  database: Database,
-  filter: DocumentFilter,
-  page: { offset: number; limit: number },
-): Promise<DocumentSummary[]> {
+export function listDocuments(database: Database, filter: DocumentFilter, page: Page): Promise<DocumentSummary[]> {
   return database
     .selectFrom('documents')
     .select(SUMMARY_COLUMNS)

@@ -70,3 +70,9 @@ export type Schema = Tables & Views;
 
 /** The open database, or a transaction on it. */
 export type Database = Kysely<Schema>;
+
+/** The part of an ordered result that a read returns. */
+export interface Page {
+  offset: number;
+  limit: number;
+}

@@ -6,7 +6,7 @@ import { normalizeSearchText } from '@/domain/text';
 import { EXPIRY_WARNING_DAYS, type Worker } from '@/domain/workforce';
 
 import { matchSearchText } from './expressions';
-import type { Database } from './schema';
+import type { Database, Page } from './schema';
 
 const WORKER_COLUMNS = ['id', 'name', 'trade', 'employer', 'phone', 'notes', 'archived'] as const;
 
@@ -19,11 +19,6 @@ export interface WorkerSummary extends Pick<Worker, 'id' | 'name' | 'trade' | 'a
   evidenceCount: number;
   expiredCount: number;
   expiringCount: number;
-}
-
-interface Page {
-  offset: number;
-  limit: number;
 }
 
 /** Also the sort key. A line feed sorts before a space, so "Ann" comes before "Ann Lee" whatever their trades. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '@/components/common/Banner';
 import { isBackupReminderDue } from '@/domain/backup';
-import { useExportStatus } from '@/hooks/backup/backupQueries';
+import { useAppState } from '@/hooks/settings/useAppState';
 import { useAction } from '@/hooks/useAction';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 import { useDeviceSetting } from '@/hooks/useDeviceSetting';
@@ -14,7 +14,7 @@ export function BackupReminder() {
   const navigation = useNavigation<RootNavigation>();
   const services = useDeviceServices();
   const today = useToday();
-  const { data: status } = useExportStatus();
+  const { data: status } = useAppState();
   const [dismissedAt, setDismissedAt] = useDeviceSetting('backupReminderDismissedAt');
   const dismiss = useAction('Could not dismiss the reminder', () => setDismissedAt(getTimestamp(services)));
 

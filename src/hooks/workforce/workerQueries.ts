@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { getEvidence, listEvidence } from '@/database/evidence';
 import {
@@ -10,26 +10,17 @@ import {
 } from '@/database/workers';
 import type { EvidenceItem, Worker } from '@/domain/workforce';
 
+import { usePagedQuery } from '../usePagedQuery';
 import { useServiceContext } from '../useServiceContext';
 import { useTabQueryOptions } from '../useTabQueryOptions';
 import { useToday } from '../useToday';
 
-const REGISTER_PAGE_SIZE = 30;
-
-/** Keeps the previous rows on screen while a new filter loads. */
 export function useWorkerSummaries(filter: WorkerFilter) {
   const { database } = useServiceContext();
   const today = useToday();
-  return useInfiniteQuery({
-    ...useTabQueryOptions(),
-    queryKey: ['workerSummaries', filter, today],
-    queryFn: ({ pageParam: offset }) =>
-      listWorkerSummaries(database, filter, today, { offset, limit: REGISTER_PAGE_SIZE }),
-    initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) => (page.length < REGISTER_PAGE_SIZE ? null : offset + page.length),
-    select: ({ pages }) => pages.flat(),
-    placeholderData: keepPreviousData,
-  });
+  return usePagedQuery(['workerSummaries', filter, today], (page) =>
+    listWorkerSummaries(database, filter, today, page),
+  );
 }
 
 export function useWorkerCounts() {
