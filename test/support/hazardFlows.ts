@@ -5,7 +5,7 @@ import { updateHazard } from '@/services/documents/editHazards';
 import { openStep, press, renderApp } from './renderApp';
 import { createDraft, OPEN_EDGE_ID, readHazard, startTestServices } from './services';
 
-export const OPEN_EDGE_TITLE = 'Fall from an open edge';
+const OPEN_EDGE_TITLE = 'Fall from an open edge';
 export const FALLING_OBJECTS_ID = 'height.falling-objects';
 
 /** Starts services with one Draft. `changesById` maps a hazard ID to the fields to change. */

@@ -15,7 +15,7 @@ import {
   buildSubstance,
 } from '../../support/builders';
 
-export const SIGNATURE_PATH = 'M60 210C120 20 200 60 130 230S260 90 280 180S350 120 380 180L540 140';
+const SIGNATURE_PATH = 'M60 210C120 20 200 60 130 230S260 90 280 180S350 120 380 180L540 140';
 export const LOGO_SIZE = { width: 240, height: 120 };
 const MARKUP_TEXT = `<script>document.body.remove()</script> & "double" 'single'`;
 export const LONG_WORD = 'Z'.repeat(300);

@@ -4,10 +4,12 @@ import { listSharePresets } from '@/database/sharePresets';
 import { resolveStoredPath } from '@/services/files/paths';
 import { saveSharePreset } from '@/services/share/editSharePresets';
 
+import { buildPdfBytes } from '../../support/fileSamples';
 import { press, renderApp, typeText } from '../../support/renderApp';
 import { createDraft, insertAttachment, startTestServices } from '../../support/services';
 import { openSharePackage, waitForSharedFiles } from '../../support/shareFlows';
 import { insertLinkedEvidence } from '../../support/sharing';
+import { chooseFiles } from '../../support/workforceFlows';
 
 const PDF_NAME = 'DOC-0001-v1 Roof repair.pdf';
 const PAT_PRESET = { name: 'Tools', includePdf: false, includeEvidence: false, categories: ['PAT'] };
@@ -137,6 +139,19 @@ describe('document PDF', () => {
     await waitForSharedFiles(context);
 
     expect(context.htmlPrinter.requests).toHaveLength(1);
+  });
+
+  test('is generated again after a file is attached while the builder is open', async () => {
+    const context = await openBuilder(await arrangeDocument());
+    await press(/^No attachments/);
+    await chooseFiles(context, 'Add to Other', [{ name: 'Site plan.pdf', bytes: buildPdfBytes() }]);
+    await screen.findByText('Site plan');
+    await press('Go back');
+
+    await press('Share');
+    await waitForSharedFiles(context);
+
+    expect(context.htmlPrinter.requests.at(-1).html).toContain('Site plan');
   });
 
   test('is generated again after the OS clears the cache', async () => {

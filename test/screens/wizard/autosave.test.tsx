@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 
 import { TextField } from '@/components/common/TextField';
 import { DictationTextField } from '@/components/dictation/DictationTextField';
+import { deleteDocument } from '@/services/documents/deleteDocument';
 
 import { openStep, press, restartApp, typeText } from '../../support/renderApp';
 import { createDraft, readContent } from '../../support/services';
@@ -119,6 +120,25 @@ describe('wizard autosave', () => {
     await press('Retry');
 
     await expectStoredContent(draft, { sections: { permits: { body: PERMIT_TEXT } } });
+  });
+
+  it('drops the pending text of a deleted document, and saves later edits', async () => {
+    let otherId;
+    const { context, documentId } = await openDraftStep('Permits', async (arrangedContext) => {
+      otherId = await createDraft(arrangedContext, { title: 'Gutter clearance' });
+    });
+    await setWritesFailing(context, true);
+    await typeText(PERMITS_LABEL, PERMIT_TEXT);
+    await press('Go back');
+    await press('Go back');
+    await openStep('Permits', 'Gutter clearance');
+    await screen.findByRole('button', { name: 'Retry' });
+    await setWritesFailing(context, false);
+    await deleteDocument(context, documentId);
+
+    await typeText(PERMITS_LABEL, 'Permit to dig');
+
+    await expectStoredContent({ context, documentId: otherId }, { sections: { permits: { body: 'Permit to dig' } } });
   });
 
   it.each([
