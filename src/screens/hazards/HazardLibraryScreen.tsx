@@ -79,9 +79,9 @@ export function HazardLibraryScreen() {
   }
 
   const counts = [
-    { label: 'Hazards', count: all.length, onPress: () => selectFilter('all') },
-    { label: 'Custom', count: templatesByFilter.custom.length, onPress: () => selectFilter('custom') },
-    { label: 'Hidden', count: templatesByFilter.hidden.length, onPress: () => selectFilter('hidden') },
+    { label: 'Hazards', count: all.length },
+    { label: 'Custom', count: templatesByFilter.custom.length },
+    { label: 'Hidden', count: templatesByFilter.hidden.length },
   ];
 
   return (
