@@ -23,8 +23,8 @@ function addSqlFaults(connection: SqlConnection): SqlConnection {
     ...connection,
     async execute(sql, parameters) {
       await delayDuringFault('slowSql');
-      if (hasFault('diskFull') && /^(insert|update|delete)/i.test(sql)) throw new Error('database or disk is full');
-      if (hasFault('readFailure') && /^select/i.test(sql)) throw new Error('disk I/O error');
+      if (hasFault('diskFull') && /^\s*(insert|update|delete)/i.test(sql)) throw new Error('database or disk is full');
+      if (hasFault('readFailure') && /^\s*select/i.test(sql)) throw new Error('disk I/O error');
       if (hasFault('newerDatabase') && sql === 'PRAGMA user_version') {
         return { rows: [{ user_version: FUTURE_SCHEMA_VERSION }], rowsAffected: 0 };
       }

@@ -86,8 +86,8 @@ const useStyles = createThemedStyles(({ colors, contentColumn, radius, spacing }
   },
   badge: {
     position: 'absolute',
-    top: -5,
-    left: 16,
+    top: -6,
+    left: 19,
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: 5,

@@ -8,7 +8,7 @@ import { RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
 
 /** The box alone. Its pressable parent supplies the role and state. */
-export function Checkbox({ checked }: { checked: boolean }) {
+function Checkbox({ checked }: { checked: boolean }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (

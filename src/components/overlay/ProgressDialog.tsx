@@ -10,14 +10,14 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/useTheme';
 
 import { Dialog } from './Dialog';
-import type { ProgressOptions, QueuedModalProps } from './types';
+import type { ProgressDialogOptions, QueuedModalProps } from './types';
 
 export interface Progress {
   label: string;
   fraction?: number;
 }
 
-interface ProgressDialogProps extends ProgressOptions, QueuedModalProps<unknown> {
+interface ProgressDialogProps extends ProgressDialogOptions, QueuedModalProps<unknown> {
   progressStore: StoreApi<Progress>;
   /** The dialog closes when this resolves. */
   completion: Promise<unknown>;

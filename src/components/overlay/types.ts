@@ -42,7 +42,7 @@ export interface SelectOptions<Value> {
   selectedValue?: Value | null;
 }
 
-export interface ProgressOptions {
+export interface ProgressDialogOptions {
   title: string;
   cancellable?: boolean;
 }
@@ -61,7 +61,7 @@ export interface Overlay {
   /** Resolves with trimmed, non-empty text, or null when cancelled. */
   promptText: (options: PromptOptions) => Promise<string | null>;
   selectOption: <Value extends string>(options: SelectOptions<Value>) => Promise<Value | null>;
-  runWithProgress: <Result>(options: ProgressOptions, task: ProgressTask<Result>) => Promise<Result>;
+  runWithProgress: <Result>(options: ProgressDialogOptions, task: ProgressTask<Result>) => Promise<Result>;
 }
 
 /** The props that the queue passes to the modal at its head. */

@@ -10,7 +10,11 @@ export function describePlatform(platform, defineTests) {
   if (Platform.OS === platform) describe(`on ${platform}`, defineTests);
 }
 
-/** The part of react-native-fs that the adapters use. */
+/**
+ * The part of react-native-fs that the adapters use.
+ *
+ * @public Mock factories reach it through `jest.requireActual`, which knip does not follow.
+ */
 export function createFileSystemMock() {
   return {
     DocumentDirectoryPath: '/documents',
