@@ -20,7 +20,7 @@ export function BrandingPrompt() {
         title="Add your company"
         titleVariant="heading"
         subtitle="Your PDF has no name or logo yet"
-        leading={<IconTile icon={Building2} tone="info" size={44} />}
+        leading={<IconTile icon={Building2} tone="info" />}
         chevron
         onPress={() => navigation.navigate('CompanySettings')}
       />

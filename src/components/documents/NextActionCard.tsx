@@ -62,7 +62,7 @@ function ActionCard({ icon, title, message, onPress }: ActionCardProps) {
   const styles = useStyles();
   return (
     <Card accessibilityLabel={`${title}. ${message}`} onPress={onPress} style={styles.card}>
-      <IconTile icon={icon} size={44} />
+      <IconTile icon={icon} />
       <View style={styles.text}>
         <AppText variant="cardTitle">{title}</AppText>
         <AppText variant="caption" color="textSecondary">

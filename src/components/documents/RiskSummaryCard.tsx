@@ -42,7 +42,7 @@ export function RiskSummaryCard({ hazards, onPress }: RiskSummaryCardProps) {
           titleVariant="heading"
           subtitle={message}
           accessibilityLabel={`${title}. ${message}`}
-          leading={<IconTile icon={TriangleAlert} tone="neutral" size={44} />}
+          leading={<IconTile icon={TriangleAlert} tone="neutral" />}
           chevron
           onPress={onPress}
         />

@@ -51,9 +51,7 @@ export function AttendeePicker({ onClosed }: AttendeePickerProps) {
       <ScreenList
         data={workers.data?.filter((worker) => matchesSearchTerms(getWorkerSearchText(worker), terms))}
         keyExtractor={(worker) => worker.id}
-        ListHeaderComponent={
-          <SearchField value={query} onChangeText={setQuery} placeholder="Search name, trade or employer" />
-        }
+        ListHeaderComponent={<SearchField value={query} onChangeText={setQuery} placeholder="Search name or trade" />}
         contentContainerStyle={styles.list}
         ListHeaderComponentStyle={styles.search}
         ListEmptyComponent={
