@@ -47,6 +47,16 @@ async function reviseSampleRams(app) {
   await returnToHome(app);
 }
 
+async function openBackup(app) {
+  await app.tapControl('Settings', 'tab');
+  await app.tapControl(/Backup and restore/);
+}
+
+async function returnFromBackup(app) {
+  await app.tapControl('Go back');
+  await app.tapControl('Documents', 'tab');
+}
+
 test('a first launch leads to the PDF of a blank JSA with a rated hazard', async ({ page }) => {
   const app = await launchApp(page);
   await writeBlankJsa(app);
@@ -116,20 +126,19 @@ test('a revision supersedes the Approved version on Home', async ({ page }) => {
 
 test('restoring an exported backup undoes a later revision', async ({ page }) => {
   const app = await launchApp(page, '/?sample');
-  await app.tapControl('Settings', 'tab');
-  await app.tapControl(/Backup and restore/);
+  await openBackup(app);
   await app.tapControl('Export backup');
   const backup = await app.tapToDownload(/Save to files/);
-  await app.tapControl('Go back');
-  await app.tapControl('Documents', 'tab');
+  await returnFromBackup(app);
   await reviseSampleRams(app);
 
-  await app.tapControl('Settings', 'tab');
-  await app.tapControl(/Backup and restore/);
+  await openBackup(app);
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tapControl(/Import a backup/)]);
   await chooser.setFiles({ name: backup.name, mimeType: 'application/zip', buffer: backup.bytes });
   await app.tapControl('Replace all data');
   await app.tapControl('Replace');
+  await page.getByText('Backup restored').waitFor();
+  await returnFromBackup(app);
 
   await expect(app.getControl(/ACME-0002-v2, Approved/)).toBeVisible();
   await expect(app.getControl(/ACME-0002-v3/)).toBeHidden();
