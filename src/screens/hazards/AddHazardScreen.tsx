@@ -50,7 +50,6 @@ export function AddHazardScreen({ navigation, route }: ScreenProps<'AddHazard'>)
       }
     >
       <FormScrollView bottomInset={false}>
-        <HazardFormFields form={form} autoFocus={title === ''} />
         <ListCard>
           <SwitchRow
             title="Save to library"
@@ -59,6 +58,7 @@ export function AddHazardScreen({ navigation, route }: ScreenProps<'AddHazard'>)
             onChange={setSaveToLibrary}
           />
         </ListCard>
+        <HazardFormFields form={form} autoFocus={title === ''} />
       </FormScrollView>
     </Screen>
   );
