@@ -86,7 +86,9 @@ async function writeRevisedRams(context: ServiceContext, files: SampleFiles): Pr
   const revisionContext = setClockBack(context, 0.1);
   const { documentId } = await createRevision(revisionContext, firstVersionId);
   await updateHazard(revisionContext, { documentId, id: 'roofs.fragile-surface' }, { applicability: 'Applicable' });
-  await updateContentFields(revisionContext, documentId, { revisionNote: 'Rooflights found on survey; covers added.' });
+  await updateContentFields(revisionContext, documentId, {
+    revisionNote: 'Soft decking found on survey; staging added.',
+  });
   await signAndApprove(revisionContext, documentId);
   await briefCrew(revisionContext, documentId);
 }
