@@ -5,7 +5,7 @@ export const LIGHT_COLORS = {
   background: '#F5F7FA',
   surface: WHITE,
   surfaceSunken: '#EEF1F5',
-  /** A control on `surfaceSunken`. */
+  /** A control that must stand out from `surface` and `surfaceSunken`. */
   surfaceRaised: WHITE,
   border: '#E5E7EB',
   /** The outline of an unchecked control, at 3:1 against `surface`. */

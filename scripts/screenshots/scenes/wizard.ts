@@ -20,7 +20,9 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Go to step');
       await capture('wizard-step-list');
       await pressButton(page, 'Close');
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
       await getField(page, 'Title').fill('');
+      await page.getByText('Enter a title.').waitFor();
       await getRadio(page, /^SWMS/).click();
       await capture('wizard-project-invalid');
       await scrollToText(page, 'More details');

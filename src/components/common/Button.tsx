@@ -80,7 +80,7 @@ const useStyles = createThemedStyles(({ colors, radius, sizes, spacing }) => ({
   regular: { minHeight: sizes.button, paddingHorizontal: spacing.xl + 2 },
   small: { minHeight: 40, paddingHorizontal: spacing.lg },
   primary: { backgroundColor: colors.primary },
-  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  secondary: { backgroundColor: colors.surfaceRaised, borderWidth: 1, borderColor: colors.border },
   text: { paddingHorizontal: spacing.md },
   danger: { backgroundColor: colors.danger },
   reversed: { flexDirection: 'row-reverse' },

@@ -116,7 +116,10 @@ export function HazardLibraryScreen() {
         </QueryView>
       }
       floatingButton={
-        isLoaded && <FloatingButton label="New hazard" onPress={() => navigation.navigate('LibraryHazardForm')} />
+        isLoaded &&
+        filter !== 'hidden' && (
+          <FloatingButton label="New hazard" onPress={() => navigation.navigate('LibraryHazardForm')} />
+        )
       }
     />
   );

@@ -58,6 +58,7 @@ export function WorkforceScreen() {
   }
 
   function renderEmptyState() {
+    const addWorkerAction = { label: 'Add worker', icon: Plus, onPress: openWorkerForm };
     if (error) {
       return (
         <ErrorState error={error} onRetry={() => void Promise.all([workersQuery.refetch(), countsQuery.refetch()])} />
@@ -67,6 +68,7 @@ export function WorkforceScreen() {
     if (!isBlank(query) && hasWorkers) {
       return (
         <EmptyState
+          compact
           icon={SearchX}
           title="No matching workers"
           message="Check the spelling, or try a trade or an employer."
@@ -75,14 +77,22 @@ export function WorkforceScreen() {
       );
     }
     if (hasWorkers) {
-      return <EmptyState icon={Users} title="Everyone is archived" message="Restore a worker, or add a new one." />;
+      return (
+        <EmptyState
+          compact
+          icon={Users}
+          title="Everyone is archived"
+          message="Restore a worker, or add a new one."
+          action={addWorkerAction}
+        />
+      );
     }
     return (
       <EmptyState
         icon={Users}
         title="No workers yet"
         message="Keep your crew’s cards and certificates here, and see what is about to expire."
-        action={{ label: 'Add worker', icon: Plus, onPress: openWorkerForm }}
+        action={addWorkerAction}
       />
     );
   }
@@ -115,7 +125,7 @@ export function WorkforceScreen() {
         if (workersQuery.hasNextPage && !workersQuery.isFetching) void workersQuery.fetchNextPage();
       }}
       emptyState={renderEmptyState()}
-      floatingButton={hasWorkers && !error && <FloatingButton label="Add worker" onPress={openWorkerForm} />}
+      floatingButton={workers.length > 0 && <FloatingButton label="Add worker" onPress={openWorkerForm} />}
     />
   );
 }
