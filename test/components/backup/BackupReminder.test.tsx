@@ -24,7 +24,7 @@ it('leads to an export, and disappears after it is saved', async () => {
   await press('Go back');
 
   await screen.findByText('Roof repair');
-  expect(screen.queryByText('Time to back up')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Time to back up')).toBeNull());
 });
 
 it('returns 30 days after a dismissal', async () => {
