@@ -29,6 +29,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each test file loads its own SQLite module, and a worker's memory grows with every file.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/test/{acceptance,platform}/**/*.test.{ts,tsx}']),
